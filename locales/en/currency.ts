@@ -1,0 +1,3 @@
+import type { currency as turkish } from '../tr/currency';
+
+export const currency: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { guide as turkish } from '../tr/guide';
+
+export const guide: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { hotel as turkish } from '../tr/hotel';
+
+export const hotel: typeof turkish = {};

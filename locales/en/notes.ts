@@ -1,0 +1,3 @@
+import type { notes as turkish } from '../tr/notes';
+
+export const notes: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { quran as turkish } from '../tr/quran';
+
+export const quran: typeof turkish = {};

@@ -1,0 +1,19 @@
+import { about } from './about';
+import { access } from './access';
+import { alerts } from './alerts';
+import { assistant } from './assistant';
+import { common } from './common';
+import { contact } from './contact';
+import { currency } from './currency';
+import { guide } from './guide';
+import { home } from './home';
+import { hotel } from './hotel';
+import { notes } from './notes';
+import { places } from './places';
+import { qibla } from './qibla';
+import { quran } from './quran';
+import { settings } from './settings';
+import { times } from './times';
+import { translate } from './translate';
+
+export const tr = { about,access,alerts,assistant,common,contact,currency,guide,home,hotel,notes,places,qibla,quran,settings,times,translate };

@@ -1,0 +1,4 @@
+export type Haptics = {
+  tap: () => void;
+  success: () => void;
+};

@@ -1,0 +1,5 @@
+import type { AccessServices } from './services';
+
+export function accessPhone(): AccessServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const accessAnytimeRoutes = {};
+export const accessOpenRoutes = {};
+export const accessGuestRoutes = {};

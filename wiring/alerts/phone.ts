@@ -1,0 +1,5 @@
+import type { AlertsServices } from './services';
+
+export function alertsPhone(): AlertsServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const alertsAnytimeRoutes = {};
+export const alertsOpenRoutes = {};
+export const alertsGuestRoutes = {};

@@ -1,0 +1,5 @@
+import type { BuildServices } from './services';
+
+export function buildPhone(): BuildServices {
+  return {};
+}

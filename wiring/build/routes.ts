@@ -1,0 +1,3 @@
+export const buildAnytimeRoutes = {};
+export const buildOpenRoutes = {};
+export const buildGuestRoutes = {};

@@ -1,0 +1,5 @@
+import type { GuideServices } from './services';
+
+export function guidePhone(): GuideServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const guideAnytimeRoutes = {};
+export const guideOpenRoutes = {};
+export const guideGuestRoutes = {};

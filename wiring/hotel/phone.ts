@@ -1,0 +1,5 @@
+import type { HotelServices } from './services';
+
+export function hotelPhone(): HotelServices {
+  return {};
+}

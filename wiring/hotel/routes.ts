@@ -1,0 +1,3 @@
+export const hotelAnytimeRoutes = {};
+export const hotelOpenRoutes = {};
+export const hotelGuestRoutes = {};

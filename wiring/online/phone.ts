@@ -1,0 +1,5 @@
+import type { OnlineServices } from './services';
+
+export function onlinePhone(): OnlineServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { World } from '../../dev/world';
+
+/** What the preview uses in place of the tests' stand-ins. */
+export function onlinePreview(_world: World) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const onlineAnytimeRoutes = {};
+export const onlineOpenRoutes = {};
+export const onlineGuestRoutes = {};

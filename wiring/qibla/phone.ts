@@ -1,0 +1,5 @@
+import type { QiblaServices } from './services';
+
+export function qiblaPhone(): QiblaServices {
+  return {};
+}

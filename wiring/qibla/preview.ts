@@ -1,0 +1,6 @@
+import type { World } from '../../dev/world';
+
+/** What the preview uses in place of the tests' stand-ins. */
+export function qiblaPreview(_world: World) {
+  return {};
+}

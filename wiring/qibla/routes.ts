@@ -1,0 +1,4 @@
+export const qiblaAnytimeRoutes = {};
+export const qiblaOpenRoutes = {};
+export const qiblaGuestRoutes = {};
+export const qiblaTab = {};

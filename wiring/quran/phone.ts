@@ -1,0 +1,5 @@
+import type { QuranServices } from './services';
+
+export function quranPhone(): QuranServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const quranAnytimeRoutes = {};
+export const quranOpenRoutes = {};
+export const quranGuestRoutes = {};
