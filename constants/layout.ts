@@ -15,3 +15,6 @@ export const SHADOW = {
   card: '0 2px 8px rgba(10, 20, 15, 0.07)',
   raised: '0 6px 18px rgba(10, 20, 15, 0.22)',
 } as const;
+
+/** The pill and the gap under it. */
+export const PILL_CLEARANCE = PILL_HEIGHT + SPACE.sm;

@@ -70,3 +70,6 @@ export const ON_GRADIENT = { onGradient: '#FFFFFF', goldOnGradient: '#FFE2A0' } 
 export const KAABA_COLORS = { front: '#16161A', side: '#2A2A31', gold: '#E0B550' } as const;
 
 export const SCRIM = 'rgba(6, 12, 20, 0.6)';
+
+/** The colours that text and icons may take. */
+export type Ink = 'text' | 'secondary' | 'primary' | 'onPrimary' | 'gold' | 'error' | keyof typeof ON_GRADIENT;

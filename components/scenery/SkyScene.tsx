@@ -1,0 +1,30 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, SPACE } from '../../constants/layout';
+import { usePalette } from '../../hooks/useTheme';
+import { Skyline } from './Skyline';
+
+const GROUND_HEIGHT = 280;
+
+type SkySceneProps = { header: ReactNode; children: ReactNode };
+
+/** The sky, the skyline and the ground, over which the screen's first card then stands. */
+export function SkyScene({ header, children }: SkySceneProps) {
+  const { skyTop, skyHorizon, scene, page } = usePalette();
+  return (
+    <>
+      <LinearGradient colors={[skyTop, skyTop, skyHorizon]} locations={[0, 0.2, 1]}>
+        {header}
+        <View style={styles.words}>{children}</View>
+        <Skyline />
+      </LinearGradient>
+      <LinearGradient colors={[scene.shade, page, page]} style={styles.ground} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { paddingHorizontal: GUTTER },
+  ground: { height: GROUND_HEIGHT, marginBottom: -GROUND_HEIGHT - SPACE.sm },
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, SPACE, TARGET } from '../../constants/layout';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type ScreenHeaderProps = { title?: string; back: boolean; action?: ReactNode };
+
+export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{back && <BackButton />}</View>
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+        )}
+      </View>
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
+  side: { minWidth: TARGET, minHeight: TARGET },
+  title: { flex: 1 },
+});
