@@ -9,7 +9,15 @@ const PUBLISHED_UNCOMPILED = [
   '@noble',
   'nanoid',
 ];
-const WITHOUT_REACT_NATIVE = ['api', 'constants', 'content', 'database', 'plugins', 'scripts', 'utils'];
+const WITHOUT_REACT_NATIVE = [
+  'api',
+  'constants',
+  'content',
+  'database',
+  'plugins',
+  'scripts',
+  'utils',
+];
 
 const transformIgnorePatterns = [`node_modules/(?!(${PUBLISHED_UNCOMPILED.join('|')}))`];
 

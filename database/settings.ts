@@ -9,10 +9,16 @@ export type StoredSetting<Value> = {
 export function storedSetting<Value>(name: string, whenUnset: Value): StoredSetting<Value> {
   return {
     async load(database) {
-      const [row] = await database.all<{ json: string }>('SELECT json FROM settings WHERE name = ?', [name]);
+      const [row] = await database.all<{ json: string }>(
+        'SELECT json FROM settings WHERE name = ?',
+        [name],
+      );
       return row ? (JSON.parse(row.json) as Value) : whenUnset;
     },
     save: (database, value) =>
-      database.run('INSERT OR REPLACE INTO settings (name, json) VALUES (?, ?)', [name, JSON.stringify(value)]),
+      database.run('INSERT OR REPLACE INTO settings (name, json) VALUES (?, ?)', [
+        name,
+        JSON.stringify(value),
+      ]),
   };
 }

@@ -85,7 +85,10 @@ export function changeWhileAway(world: World, change: Partial<Knobs> = {}): void
   world.setState({ active: true });
 }
 
-export function liveKnob<Name extends keyof Knobs>(world: World, name: Name): LiveValue<Knobs[Name]> {
+export function liveKnob<Name extends keyof Knobs>(
+  world: World,
+  name: Name,
+): LiveValue<Knobs[Name]> {
   return {
     get: () => world.getState()[name],
     subscribe: (onChange) =>

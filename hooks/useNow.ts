@@ -12,10 +12,13 @@ export function useNow(stepMs: number): Instant {
     (onStep: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       function waitForStep() {
-        timer = setTimeout(() => {
-          waitForStep();
-          onStep();
-        }, stepMs - (clock.now() % stepMs));
+        timer = setTimeout(
+          () => {
+            waitForStep();
+            onStep();
+          },
+          stepMs - (clock.now() % stepMs),
+        );
       }
       if (inSight) waitForStep();
       return () => clearTimeout(timer);

@@ -23,4 +23,11 @@ export type Services = {
   links: Links;
   location: LocationService;
   network: Network;
-} & AccessServices & AlertsServices & BuildServices & GuideServices & HotelServices & OnlineServices & QiblaServices & QuranServices;
+} & AccessServices &
+  AlertsServices &
+  BuildServices &
+  GuideServices &
+  HotelServices &
+  OnlineServices &
+  QiblaServices &
+  QuranServices;

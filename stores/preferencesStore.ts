@@ -10,5 +10,8 @@ export type PreferencesStore = SavedStore<Preferences>;
 
 export function openPreferencesStore({ services, database }: StoreDeps): Promise<PreferencesStore> {
   const language = services.device.languageCode === 'en' ? 'en' : 'tr';
-  return openSavedStore(database, storedSetting<Preferences>('preferences', { language, light: 'auto' }));
+  return openSavedStore(
+    database,
+    storedSetting<Preferences>('preferences', { language, light: 'auto' }),
+  );
 }

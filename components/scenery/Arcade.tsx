@@ -17,7 +17,10 @@ type ArcadeProps = {
 export function Arcade({ x, arches }: ArcadeProps) {
   const { scene } = usePalette();
   const width = arches * BAY + 8;
-  const openings = Array.from({ length: arches }, (_, bay) => `M${9 + bay * BAY} ${HEIGHT}v-17q0-6 6-10q6 4 6 10v17z`);
+  const openings = Array.from(
+    { length: arches },
+    (_, bay) => `M${9 + bay * BAY} ${HEIGHT}v-17q0-6 6-10q6 4 6 10v17z`,
+  );
 
   return (
     <G transform={`translate(${x - width / 2} ${ARCADE_ROOF})`}>

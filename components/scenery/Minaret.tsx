@@ -13,9 +13,15 @@ export function Minaret({ x, height }: MinaretProps) {
 
   return (
     <G transform={`translate(${x} ${CANVAS.ground})`}>
-      <Path fill={scene.walls} d={`M-6 0V${lowerBalcony}h1.5V${upperBalcony}h1.3V${tip + 16}L0 ${tip}l3.2 16${rightSide}`} />
+      <Path
+        fill={scene.walls}
+        d={`M-6 0V${lowerBalcony}h1.5V${upperBalcony}h1.3V${tip + 16}L0 ${tip}l3.2 16${rightSide}`}
+      />
       <Path fill={scene.shade} d={`M1.5 0V${tip + 8}l1.7 8${rightSide}`} />
-      <Path fill={scene.shade} d={`M-9 ${lowerBalcony - 3}h18l-3 6h-12zM-7 ${upperBalcony - 3}h14l-2.5 5h-9z`} />
+      <Path
+        fill={scene.shade}
+        d={`M-9 ${lowerBalcony - 3}h18l-3 6h-12zM-7 ${upperBalcony - 3}h14l-2.5 5h-9z`}
+      />
       <Rect x={-1} y={-0.58 * height} width={2} height={7} rx={1} fill={scene.arches} />
       <Circle cy={tip - 2.5} r={1.7} fill={scene.arches} />
     </G>

@@ -4,7 +4,13 @@ import { usePalette } from '../../hooks/useTheme';
 
 export function Sky() {
   const { skyTop, skyHorizon, page } = usePalette();
-  return <LinearGradient colors={[skyTop, skyTop, skyHorizon, page]} locations={[0, 0.2, 0.62, 1]} style={styles.sky} />;
+  return (
+    <LinearGradient
+      colors={[skyTop, skyTop, skyHorizon, page]}
+      locations={[0, 0.2, 0.62, 1]}
+      style={styles.sky}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

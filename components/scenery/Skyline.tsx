@@ -16,9 +16,15 @@ const MIDDLE = CANVAS.width / 2;
 export function SacredMosque() {
   return (
     <>
-      {[40, 350].map((x) => <Minaret key={x} x={x} height={108} />)}
-      {[104, 286].map((x) => <Minaret key={x} x={x} height={138} />)}
-      {[72, 140, 250, 318].map((x) => <Dome key={x} x={x} y={ARCADE_ROOF} radius={10} />)}
+      {[40, 350].map((x) => (
+        <Minaret key={x} x={x} height={108} />
+      ))}
+      {[104, 286].map((x) => (
+        <Minaret key={x} x={x} height={138} />
+      ))}
+      {[72, 140, 250, 318].map((x) => (
+        <Dome key={x} x={x} y={ARCADE_ROOF} radius={10} />
+      ))}
       <Arcade x={MIDDLE} arches={17} />
       <Kaaba x={MIDDLE} y={CANVAS.ground - 1} scale={1.22} />
     </>
@@ -28,9 +34,15 @@ export function SacredMosque() {
 export function ProphetsMosque() {
   return (
     <>
-      {[52, 338].map((x) => <Minaret key={x} x={x} height={104} />)}
-      {[112, 278].map((x) => <Minaret key={x} x={x} height={136} />)}
-      {[148, 242].map((x) => <Dome key={x} x={x} y={ARCADE_ROOF} radius={12} />)}
+      {[52, 338].map((x) => (
+        <Minaret key={x} x={x} height={104} />
+      ))}
+      {[112, 278].map((x) => (
+        <Minaret key={x} x={x} height={136} />
+      ))}
+      {[148, 242].map((x) => (
+        <Dome key={x} x={x} y={ARCADE_ROOF} radius={12} />
+      ))}
       <GreenDome x={MIDDLE} />
       <Arcade x={MIDDLE} arches={15} />
     </>
@@ -40,7 +52,12 @@ export function ProphetsMosque() {
 export const Skyline = memo(function Skyline() {
   return (
     <View aria-hidden style={styles.skyline}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.ground}`} preserveAspectRatio="xMidYMax slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${CANVAS.width} ${CANVAS.ground}`}
+        preserveAspectRatio="xMidYMax slice"
+      >
         <SunOrMoon x={314} />
         <Hills />
         {use(SkylineContext) === 'mecca' ? <SacredMosque /> : <ProphetsMosque />}

@@ -1,7 +1,15 @@
 import { Circle, G, Path } from 'react-native-svg';
 import { useLight, usePalette } from '../../hooks/useTheme';
 
-const STARS = [[24, 30], [76, 10], [146, 22], [178, 6], [216, 30], [246, 12], [368, 22]] as const;
+const STARS = [
+  [24, 30],
+  [76, 10],
+  [146, 22],
+  [178, 6],
+  [216, 30],
+  [246, 12],
+  [368, 22],
+] as const;
 const HEIGHTS = { dawn: 62, day: 31, dusk: 56, night: 28 };
 
 type SunOrMoonProps = { x: number };

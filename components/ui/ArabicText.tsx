@@ -3,8 +3,21 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { Text } from './Text';
 
-export function ArabicText({ variant = 'arabic', align = 'right', style, ...rest }: ComponentProps<typeof Text>) {
-  return <Text variant={variant} align={align} accessibilityLanguage="ar" style={[styles.arabic, style]} {...rest} />;
+export function ArabicText({
+  variant = 'arabic',
+  align = 'right',
+  style,
+  ...rest
+}: ComponentProps<typeof Text>) {
+  return (
+    <Text
+      variant={variant}
+      align={align}
+      accessibilityLanguage="ar"
+      style={[styles.arabic, style]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

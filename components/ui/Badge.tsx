@@ -17,5 +17,10 @@ export function Badge({ label }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'flex-start', paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.card },
+  badge: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -21,7 +21,11 @@ export function Banner({ icon, title, message, tone = 'notice', actions }: Banne
   const ink = tone === 'fault' ? 'error' : 'gold';
 
   return (
-    <Card role={tone === 'fault' ? 'alert' : undefined} aria-live="polite" style={[styles.banner, { borderColor: palette[ink] }]}>
+    <Card
+      role={tone === 'fault' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { borderColor: palette[ink] }]}
+    >
       {!largeText && <Icon name={icon} ink={ink} />}
       <View style={styles.content}>
         <View>

@@ -5,7 +5,12 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const INKS = { filled: 'onPrimary', outline: 'primary', plain: 'primary', danger: 'error' } as const;
+const INKS = {
+  filled: 'onPrimary',
+  outline: 'primary',
+  plain: 'primary',
+  danger: 'error',
+} as const;
 
 type ButtonProps = {
   label: string;
@@ -18,7 +23,15 @@ type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, kind = 'filled', icon, disabled, busy, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  kind = 'filled',
+  icon,
+  disabled,
+  busy,
+  style,
+}: ButtonProps) {
   const palette = usePalette();
   const ink = INKS[kind];
   const outlined = kind === 'outline' || kind === 'danger';

@@ -20,5 +20,11 @@ export function Card({ title, style, children, ...rest }: CardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.lg, gap: SPACE.md, borderRadius: RADIUS.card, borderWidth: 1, boxShadow: SHADOW.card },
+  card: {
+    padding: SPACE.lg,
+    gap: SPACE.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    boxShadow: SHADOW.card,
+  },
 });

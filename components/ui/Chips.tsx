@@ -13,7 +13,12 @@ export function Chips({ chips }: ChipsProps) {
   return (
     <View style={styles.chips}>
       {chips.map(({ label, icon, onPress }) => (
-        <Touchable key={label} label={label} onPress={() => onPress()} style={[styles.chip, { backgroundColor: cell }]}>
+        <Touchable
+          key={label}
+          label={label}
+          onPress={() => onPress()}
+          style={[styles.chip, { backgroundColor: cell }]}
+        >
           {icon && <Icon name={icon} ink="primary" />}
           <Text variant="strong" style={styles.label}>
             {label}

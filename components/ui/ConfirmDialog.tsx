@@ -14,8 +14,16 @@ export function ConfirmDialog() {
   return (
     <Sheet title={question.title} onClose={() => question.answer(false)}>
       <Text>{question.message}</Text>
-      <Button kind={question.destructive ? 'danger' : 'filled'} label={question.confirmLabel} onPress={() => question.answer(true)} />
-      <Button kind="plain" label={question.cancelLabel ?? t('common.cancel')} onPress={() => question.answer(false)} />
+      <Button
+        kind={question.destructive ? 'danger' : 'filled'}
+        label={question.confirmLabel}
+        onPress={() => question.answer(true)}
+      />
+      <Button
+        kind="plain"
+        label={question.cancelLabel ?? t('common.cancel')}
+        onPress={() => question.answer(false)}
+      />
     </Sheet>
   );
 }

@@ -18,7 +18,10 @@ export function EmptyState({ title, message, children }: EmptyStateProps) {
   const { skyTop, skyHorizon, scene } = usePalette();
   return (
     <Card style={styles.card}>
-      <LinearGradient colors={[skyTop, skyHorizon]} style={[styles.picture, { borderColor: scene.shade }]}>
+      <LinearGradient
+        colors={[skyTop, skyHorizon]}
+        style={[styles.picture, { borderColor: scene.shade }]}
+      >
         <Skyline />
       </LinearGradient>
       <View style={styles.content}>

@@ -10,10 +10,21 @@ type HeroProps = ViewProps & { gradient?: Gradient };
 export function Hero({ gradient, style, ...rest }: HeroProps) {
   const { hero } = usePalette();
   return (
-    <LinearGradient colors={gradient ?? hero} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={[styles.hero, style]} {...rest} />
+    <LinearGradient
+      colors={gradient ?? hero}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.hero, style]}
+      {...rest}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.lg, gap: SPACE.sm, borderRadius: RADIUS.hero },
+  hero: {
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.lg,
+    gap: SPACE.sm,
+    borderRadius: RADIUS.hero,
+  },
 });

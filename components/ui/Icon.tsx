@@ -8,5 +8,7 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 type IconProps = { name: IconName; size?: keyof typeof ICON_SIZE; ink?: Ink };
 
 export function Icon({ name, size = 'md', ink = 'text' }: IconProps) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={ICON_SIZE[size]} color={useInk(ink)} />;
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={ICON_SIZE[size]} color={useInk(ink)} />
+  );
 }

@@ -14,7 +14,14 @@ type IconButtonProps = {
   disabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, kind = 'disc', ink, disabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  kind = 'disc',
+  ink,
+  disabled,
+}: IconButtonProps) {
   const palette = usePalette();
   return (
     <Touchable
@@ -23,7 +30,11 @@ export function IconButton({ icon, label, onPress, kind = 'disc', ink, disabled 
       disabled={disabled}
       style={[
         styles.button,
-        kind === 'disc' && { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.border },
+        kind === 'disc' && {
+          backgroundColor: palette.card,
+          borderWidth: 1,
+          borderColor: palette.border,
+        },
         kind === 'filled' && { backgroundColor: palette.primary },
       ]}
     >
@@ -33,5 +44,11 @@ export function IconButton({ icon, label, onPress, kind = 'disc', ink, disabled 
 }
 
 const styles = StyleSheet.create({
-  button: { width: TARGET, height: TARGET, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -16,5 +16,11 @@ export function IconSquare({ icon, ink = 'primary' }: IconSquareProps) {
 }
 
 const styles = StyleSheet.create({
-  square: { width: TARGET, height: TARGET, borderRadius: RADIUS.cell, alignItems: 'center', justifyContent: 'center' },
+  square: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS.cell,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -4,7 +4,11 @@ import { TARGET } from '../../constants/layout';
 import type { TypeVariant } from '../../constants/typography';
 import { usePalette, useTypeStyle } from '../../hooks/useTheme';
 
-export type InputProps = TextInputProps & { label: string; variant?: TypeVariant; ref?: Ref<TextInput> };
+export type InputProps = TextInputProps & {
+  label: string;
+  variant?: TypeVariant;
+  ref?: Ref<TextInput>;
+};
 
 /** A bare text input in the app's type. Only screen readers get its label. */
 export function Input({ label, variant = 'body', style, ...rest }: InputProps) {

@@ -28,7 +28,10 @@ export function Options<Value>({ title, options, value, onChange }: OptionsProps
             onPress={() => onChange(own)}
             style={[styles.option, chosen && { backgroundColor: cell }]}
           >
-            <Icon name={chosen ? 'check-circle' : 'circle-outline'} ink={chosen ? 'primary' : 'secondary'} />
+            <Icon
+              name={chosen ? 'check-circle' : 'circle-outline'}
+              ink={chosen ? 'primary' : 'secondary'}
+            />
             <View style={styles.words}>
               <Text variant="strong">{label}</Text>
               {!!detail && (
@@ -45,6 +48,12 @@ export function Options<Value>({ title, options, value, onChange }: OptionsProps
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.cell },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.cell,
+  },
   words: { flex: 1 },
 });

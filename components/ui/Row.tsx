@@ -38,7 +38,11 @@ export function Row({ title, subtitle, icon, iconInk, trailing, onPress }: RowPr
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

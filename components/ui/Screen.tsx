@@ -30,14 +30,27 @@ type ScreenProps = {
 
 /** The frame of every screen. It owns the sky, safe areas, keyboard and clearance for the pill. */
 export function Screen(props: ScreenProps) {
-  const { title, action, back = true, scene, backdrop, pinned, footer, scroll = true, scrollRef, children } = props;
+  const {
+    title,
+    action,
+    back = true,
+    scene,
+    backdrop,
+    pinned,
+    footer,
+    scroll = true,
+    scrollRef,
+    children,
+  } = props;
   const { page } = usePalette();
   const insets = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
 
   const foot = { paddingBottom: insets.bottom + (inTabs ? PILL_CLEARANCE : 0) + SPACE.md };
   const hasBack = back && !inTabs;
-  const header = (hasBack || title !== undefined) && <ScreenHeader title={title} back={hasBack} action={action} />;
+  const header = (hasBack || title !== undefined) && (
+    <ScreenHeader title={title} back={hasBack} action={action} />
+  );
 
   return (
     <View style={[styles.fill, { backgroundColor: page, paddingTop: insets.top + SPACE.md }]}>
@@ -46,12 +59,18 @@ export function Screen(props: ScreenProps) {
         {!scene && header}
         {!!pinned && <View style={styles.pinned}>{pinned}</View>}
         {scroll ? (
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+          >
             {!!scene && <SkyScene header={header}>{scene}</SkyScene>}
             <View style={[styles.content, !footer && foot]}>{children}</View>
           </ScrollView>
         ) : (
-          <View style={[styles.fill, !footer && { paddingBottom: foot.paddingBottom - SPACE.md }]}>{children}</View>
+          <View style={[styles.fill, !footer && { paddingBottom: foot.paddingBottom - SPACE.md }]}>
+            {children}
+          </View>
         )}
         {!!footer && <View style={[styles.footer, foot]}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -62,7 +81,18 @@ export function Screen(props: ScreenProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  pinned: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  pinned: {
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+  },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md,
+  },
   footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingTop: SPACE.sm },
 });

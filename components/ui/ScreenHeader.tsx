@@ -27,11 +27,19 @@ export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
 function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACE.sm,
+  },
   side: { minWidth: TARGET, minHeight: TARGET },
   title: { flex: 1 },
 });

@@ -13,15 +13,34 @@ export function SearchField(props: SearchFieldProps) {
   return (
     <Card style={styles.field}>
       <Icon name="magnify" ink="secondary" />
-      <Input role="searchbox" placeholder={props.label} autoCapitalize="none" autoCorrect={false} enterKeyHint="search" style={styles.input} {...props} />
+      <Input
+        role="searchbox"
+        placeholder={props.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        {...props}
+      />
       {props.value !== '' && (
-        <IconButton kind="plain" icon="close" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+        <IconButton
+          kind="plain"
+          icon="close"
+          label={t('common.clearSearch')}
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, padding: 2, paddingLeft: SPACE.lg },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: 2,
+    paddingLeft: SPACE.lg,
+  },
   input: { flex: 1 },
 });

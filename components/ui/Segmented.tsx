@@ -14,7 +14,11 @@ type SegmentedProps<Value> = {
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
   const palette = usePalette();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: palette.cell }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: palette.cell }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -38,5 +42,11 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.cell },
-  segment: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center', padding: SPACE.sm, borderRadius: RADIUS.cell },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.cell,
+  },
 });

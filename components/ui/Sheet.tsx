@@ -17,10 +17,25 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={[styles.outside, { minHeight: insets.top + SPACE.xxl }]} />
-        <View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor: card, paddingBottom: insets.bottom }]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: insets.top + SPACE.xxl }]}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { backgroundColor: card, paddingBottom: insets.bottom }]}
+        >
           <View style={styles.header}>
             <Text role="heading" variant="time" style={styles.title}>
               {title}
@@ -40,7 +55,14 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: SCRIM },
   outside: { flexGrow: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.hero, borderTopRightRadius: RADIUS.hero },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: GUTTER, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
   title: { flex: 1 },
   content: { gap: SPACE.md, padding: GUTTER, paddingTop: SPACE.xs },
 });

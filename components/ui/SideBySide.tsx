@@ -10,7 +10,10 @@ export function SideBySide({ children }: SideBySideProps) {
   const stacked = useLargeText();
   return (
     <View style={[styles.group, !stacked && styles.row]}>
-      {Children.map(children, (child) => child && <View style={!stacked && styles.column}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={!stacked && styles.column}>{child}</View>,
+      )}
     </View>
   );
 }

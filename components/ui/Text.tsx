@@ -14,5 +14,11 @@ type TextProps = NativeTextProps & {
 export function Text({ variant = 'body', ink = 'text', align, zoom, style, ...rest }: TextProps) {
   const type = useTypeStyle(variant, zoom);
   const color = useInk(ink);
-  return <NativeText allowFontScaling={false} style={[type, { color, textAlign: align }, style]} {...rest} />;
+  return (
+    <NativeText
+      allowFontScaling={false}
+      style={[type, { color, textAlign: align }, style]}
+      {...rest}
+    />
+  );
 }

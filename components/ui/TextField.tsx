@@ -23,7 +23,10 @@ export function TextField({ label, error, style, ...rest }: TextFieldProps) {
         onBlur={() => setFocused(false)}
         style={[
           styles.box,
-          { backgroundColor: palette.page, borderColor: focused ? palette.primary : palette.secondary },
+          {
+            backgroundColor: palette.page,
+            borderColor: focused ? palette.primary : palette.secondary,
+          },
           !!error && { borderColor: palette.error },
           style,
         ]}

@@ -27,7 +27,10 @@ export function Toast() {
 
   if (!toast) return null;
   return (
-    <View role="status" style={[styles.toast, { top: insets.top + TARGET + SPACE.xl, backgroundColor: palette.text }]}>
+    <View
+      role="status"
+      style={[styles.toast, { top: insets.top + TARGET + SPACE.xl, backgroundColor: palette.text }]}
+    >
       <Text variant="strong" align="center" style={{ color: palette.page }}>
         {toast.message}
       </Text>
@@ -36,5 +39,13 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: GUTTER, right: GUTTER, padding: SPACE.lg, borderRadius: RADIUS.card, boxShadow: SHADOW.raised, pointerEvents: 'none' },
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: SHADOW.raised,
+    pointerEvents: 'none',
+  },
 });

@@ -24,5 +24,12 @@ export const common: typeof turkish = {
     message: 'If you leave now, your changes will be lost.',
     leave: 'Leave without saving',
   },
-  prayers: { imsak: 'Imsak', sunrise: 'Sunrise', dhuhr: 'Dhuhr', asr: 'Asr', maghrib: 'Maghrib', isha: 'Isha' },
+  prayers: {
+    imsak: 'Imsak',
+    sunrise: 'Sunrise',
+    dhuhr: 'Dhuhr',
+    asr: 'Asr',
+    maghrib: 'Maghrib',
+    isha: 'Isha',
+  },
 };

@@ -16,4 +16,22 @@ import { settings } from './settings';
 import { times } from './times';
 import { translate } from './translate';
 
-export const en = { about,access,alerts,assistant,common,contact,currency,guide,home,hotel,notes,places,qibla,quran,settings,times,translate };
+export const en = {
+  about,
+  access,
+  alerts,
+  assistant,
+  common,
+  contact,
+  currency,
+  guide,
+  home,
+  hotel,
+  notes,
+  places,
+  qibla,
+  quran,
+  settings,
+  times,
+  translate,
+};

@@ -22,5 +22,12 @@ export const common = {
     message: 'Şimdi çıkarsanız yaptığınız değişiklikler kaybolur.',
     leave: 'Kaydetmeden çık',
   },
-  prayers: { imsak: 'İmsak', sunrise: 'Güneş', dhuhr: 'Öğle', asr: 'İkindi', maghrib: 'Akşam', isha: 'Yatsı' },
+  prayers: {
+    imsak: 'İmsak',
+    sunrise: 'Güneş',
+    dhuhr: 'Öğle',
+    asr: 'İkindi',
+    maghrib: 'Akşam',
+    isha: 'Yatsı',
+  },
 };

@@ -13,14 +13,18 @@ export function createPhoneDevice(): Device {
     active: {
       get: () => AppState.currentState === 'active',
       subscribe(onChange) {
-        const listener = AppState.addEventListener('change', (state) => onChange(state === 'active'));
+        const listener = AppState.addEventListener('change', (state) =>
+          onChange(state === 'active'),
+        );
         return () => listener.remove();
       },
     },
     textScale: {
       get: () => Dimensions.get('window').fontScale,
       subscribe(onChange) {
-        const listener = Dimensions.addEventListener('change', ({ window }) => onChange(window.fontScale));
+        const listener = Dimensions.addEventListener('change', ({ window }) =>
+          onChange(window.fontScale),
+        );
         return () => listener.remove();
       },
     },

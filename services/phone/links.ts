@@ -10,7 +10,11 @@ export const phoneLinks: Links = {
     return () => subscription.remove();
   },
   // `canOpenURL` says no to links that do open, so the only test is to try.
-  open: (url) => openURL(url).then(() => true, () => false),
+  open: (url) =>
+    openURL(url).then(
+      () => true,
+      () => false,
+    ),
   openAppSettings: openSettings,
   async share(message) {
     await Share.share({ message });
