@@ -1,5 +1,6 @@
+import { phoneMap } from '../../services/phone/map';
 import type { HotelServices } from './services';
 
 export function hotelPhone(): HotelServices {
-  return {};
+  return { map: phoneMap };
 }

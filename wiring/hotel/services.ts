@@ -1,1 +1,3 @@
-export type HotelServices = object;
+import type { MapService } from '../../services/map';
+
+export type HotelServices = { map: MapService };
