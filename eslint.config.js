@@ -48,6 +48,10 @@ module.exports = defineConfig(
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['/assets/', '/content/'] }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },

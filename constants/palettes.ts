@@ -135,6 +135,9 @@ export const TILE_GRADIENTS = {
 /** Text and marks on a hero or a tile. */
 export const ON_GRADIENT = { onGradient: '#FFFFFF', goldOnGradient: '#FFE2A0' } as const;
 
+/** A quiet fill on a hero or a tile. */
+export const SHADE_ON_GRADIENT = 'rgba(0, 0, 0, 0.22)';
+
 export const KAABA_COLORS = { front: '#16161A', side: '#2A2A31', gold: '#E0B550' } as const;
 
 export const SCRIM = 'rgba(6, 12, 20, 0.6)';

@@ -1,3 +1,5 @@
+import type { Light } from './palettes';
+
 export const PRAYERS = ['imsak', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 
 export type Prayer = (typeof PRAYERS)[number];
@@ -10,3 +12,13 @@ export const PRAYER_ICONS = {
   maghrib: 'weather-sunset-down',
   isha: 'moon-waning-crescent',
 } as const satisfies Record<Prayer, string>;
+
+/** The light that begins at each time. */
+export const PRAYER_LIGHTS: Record<Prayer, Light> = {
+  imsak: 'dawn',
+  sunrise: 'day',
+  dhuhr: 'day',
+  asr: 'day',
+  maghrib: 'dusk',
+  isha: 'night',
+};

@@ -1,7 +1,4 @@
 import { createContext } from 'react';
-import type { Stores } from '../stores/stores';
+import type { Session } from '../stores/sessionStore';
 
-export const SessionContext = createContext<{
-  stores: Stores;
-  eraseData: () => Promise<void>;
-} | null>(null);
+export const SessionContext = createContext<Session | null>(null);

@@ -17,15 +17,19 @@ export function useInk(ink: Ink): string {
   return ink === 'onGradient' || ink === 'goldOnGradient' ? ON_GRADIENT[ink] : palette[ink];
 }
 
+export function useTextScale(): number {
+  return use(TextScaleContext);
+}
+
 /** True when the phone's text is so large that what stands side by side should be stacked. */
 export function useLargeText(): boolean {
-  return use(TextScaleContext) >= LARGE_TEXT_SCALE;
+  return useTextScale() >= LARGE_TEXT_SCALE;
 }
 
 /** The variant at the phone's text size. Whatever takes this style turns `allowFontScaling` off. */
 export function useTypeStyle(variant: TypeVariant, zoom = 1): TextStyle {
   const { font, size, leading, maxScale } = TYPE[variant];
-  const fontSize = Math.round(size * zoom * Math.min(use(TextScaleContext), maxScale));
+  const fontSize = Math.round(size * zoom * Math.min(useTextScale(), maxScale));
   return {
     fontFamily: font,
     fontSize,

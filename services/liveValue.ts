@@ -6,3 +6,7 @@ export type LiveValue<Value> = {
   get: () => Value;
   subscribe: (onChange: (value: Value) => void) => Stop;
 };
+
+export function stopAll(stops: Stop[]): Stop {
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,6 +1,7 @@
 import type { Language } from '../constants/languages';
 import type { Light } from '../constants/palettes';
 import { storedSetting } from '../database/settings';
+import type { Device } from '../services/device';
 import { openSavedStore, type SavedStore } from './savedStore';
 import type { StoreDeps } from './storeDeps';
 
@@ -8,8 +9,12 @@ export type Preferences = { language: Language; light: Light | 'auto' };
 
 export type PreferencesStore = SavedStore<Preferences>;
 
+export function defaultLanguage(device: Device): Language {
+  return device.languageCode === 'en' ? 'en' : 'tr';
+}
+
 export function openPreferencesStore({ services, database }: StoreDeps): Promise<PreferencesStore> {
-  const language = services.device.languageCode === 'en' ? 'en' : 'tr';
+  const language = defaultLanguage(services.device);
   return openSavedStore(
     database,
     storedSetting<Preferences>('preferences', { language, light: 'auto' }),

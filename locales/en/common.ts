@@ -24,6 +24,15 @@ export const common: typeof turkish = {
     message: 'If you leave now, your changes will be lost.',
     leave: 'Leave without saving',
   },
+  crash: {
+    title: 'This screen could not open',
+    message: 'Your records are safe and the other screens work. Please try again.',
+  },
+  storageFailure: {
+    title: 'Your records could not be opened',
+    message:
+      'Nothing was deleted. Free some space on the phone and try again. If it goes on, call your agency, and do not delete the app.',
+  },
   prayers: {
     imsak: 'Imsak',
     sunrise: 'Sunrise',

@@ -1,3 +1,35 @@
 import type { times as turkish } from '../tr/times';
 
-export const times: typeof turkish = {};
+export const times: typeof turkish = {
+  span: 'Calendar view',
+  spans: { day: 'Day', week: 'Week', month: 'Month' },
+  previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month' },
+  settings: 'Prayer settings',
+  settingsSummary: 'Alerts, sounds and calendar',
+  calendar: '{{name}} calendar',
+  columns: {
+    imsak: 'Imsak',
+    sunrise: 'Sun',
+    dhuhr: 'Dhuhr',
+    asr: 'Asr',
+    maghrib: 'Magh.',
+    isha: 'Isha',
+  },
+  approximate: 'Times are approximate at this latitude',
+  methods: { automatic: 'Automatic', diyanet: 'Diyanet', ummAlQura: 'Umm al-Qura' },
+  hijriMonths: [
+    'Muharram',
+    'Safar',
+    'Rabi al-Awwal',
+    'Rabi al-Thani',
+    'Jumada al-Ula',
+    'Jumada al-Akhirah',
+    'Rajab',
+    "Sha'ban",
+    'Ramadan',
+    'Shawwal',
+    "Dhul-Qa'dah",
+    'Dhul-Hijjah',
+  ],
+};

@@ -22,6 +22,15 @@ export const common = {
     message: 'Şimdi çıkarsanız yaptığınız değişiklikler kaybolur.',
     leave: 'Kaydetmeden çık',
   },
+  crash: {
+    title: 'Bu ekran açılamadı',
+    message: 'Kayıtlarınız yerinde ve diğer ekranlar çalışıyor. Tekrar deneyin.',
+  },
+  storageFailure: {
+    title: 'Kayıtlarınız açılamadı',
+    message:
+      'Hiçbir şey silinmedi. Telefonda yer açıp tekrar deneyin. Sorun sürerse uygulamayı silmeden acentenizi arayın.',
+  },
   prayers: {
     imsak: 'İmsak',
     sunrise: 'Güneş',

@@ -5,9 +5,11 @@ import { assistant } from './assistant';
 import { common } from './common';
 import { contact } from './contact';
 import { currency } from './currency';
+import { features } from './features';
 import { guide } from './guide';
 import { home } from './home';
 import { hotel } from './hotel';
+import { location } from './location';
 import { notes } from './notes';
 import { places } from './places';
 import { qibla } from './qibla';
@@ -24,9 +26,11 @@ export const tr = {
   common,
   contact,
   currency,
+  features,
   guide,
   home,
   hotel,
+  location,
   notes,
   places,
   qibla,

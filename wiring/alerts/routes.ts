@@ -1,3 +1,4 @@
 export const alertsAnytimeRoutes = {};
 export const alertsOpenRoutes = {};
 export const alertsGuestRoutes = {};
+export { Fragment as AlertsOverlay } from 'react';

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { type Feature, FEATURES } from '../constants/features';
+
+export function useFeature(feature: Feature) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const locked = Boolean(false);
+  return {
+    ...FEATURES[feature],
+    ...t(`features.${feature}`, { returnObjects: true }),
+    locked,
+    open: () => navigation.navigate(feature as never),
+  };
+}

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CrashBoundary } from '../components/app/CrashBoundary';
+import { GuestGate } from '../wiring/access/routes';
+import { PlaceGate } from './PlaceGate';
+import { ANYTIME_ROUTES, GUEST_ROUTES, OPEN_ROUTES } from './routes';
+
+export const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Tabs',
+  screenOptions: { headerShown: false },
+  groups: {
+    anytime: {
+      screens: ANYTIME_ROUTES,
+      screenLayout: ({ children }) => <CrashBoundary>{children}</CrashBoundary>,
+    },
+    open: {
+      screens: OPEN_ROUTES,
+      screenLayout: ({ children }) => (
+        <CrashBoundary>
+          <PlaceGate>{children}</PlaceGate>
+        </CrashBoundary>
+      ),
+    },
+    guests: {
+      screens: GUEST_ROUTES,
+      screenLayout: ({ children }) => (
+        <CrashBoundary>
+          <PlaceGate>
+            <GuestGate>{children}</GuestGate>
+          </PlaceGate>
+        </CrashBoundary>
+      ),
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}

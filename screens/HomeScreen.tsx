@@ -1,0 +1,20 @@
+import { FeatureTiles } from '../components/features/FeatureTiles';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { NextPrayerHero } from '../components/home/NextPrayerHero';
+import { TodayCard } from '../components/home/TodayCard';
+import { CityClockBanner } from '../components/place/CityClockBanner';
+import { PlaceBanner } from '../components/place/PlaceBanner';
+import { Screen } from '../components/ui/Screen';
+
+export function HomeScreen() {
+  return (
+    <Screen scene={<HomeHeader />}>
+      <NextPrayerHero />
+      <PlaceBanner tone="fault" />
+      <TodayCard />
+      <CityClockBanner />
+      <PlaceBanner tone="notice" />
+      <FeatureTiles />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Wordmark } from '../components/app/Wordmark';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { SPACE } from '../constants/layout';
+import { useStores } from '../hooks/useStores';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const operator = { name: 'Örnek Turizm' };
+  const { place } = useStores();
+  const [locating, setLocating] = useState(false);
+
+  async function locate() {
+    setLocating(true);
+    const outcome = await place.followPhone();
+    setLocating(false);
+    if (outcome !== 'found' && !place.getState().place) {
+      navigation.navigate('CitySearch', { after: outcome });
+    }
+  }
+
+  return (
+    <Screen
+      back={false}
+      scene={
+        <View style={styles.wordmark}>
+          <Wordmark />
+        </View>
+      }
+      footer={
+        <>
+          <Button
+            icon="crosshairs-gps"
+            label={t(locating ? 'location.locating' : 'location.use')}
+            busy={locating}
+            onPress={() => void locate()}
+          />
+          <Button
+            kind="outline"
+            label={t('location.chooseCity')}
+            onPress={() => navigation.navigate('CitySearch')}
+          />
+        </>
+      }
+    >
+      <Card>
+        <Text role="heading" variant="title">
+          {t('home.welcome.title')}
+        </Text>
+        <Text variant="strong">{t('home.welcome.host', { operator: operator.name })}</Text>
+        <Text ink="secondary">{t('home.welcome.why')}</Text>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { paddingVertical: SPACE.xxl },
+});

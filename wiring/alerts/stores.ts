@@ -1,0 +1,18 @@
+import type { Stop } from '../../services/liveValue';
+import type { BaseDeps } from '../../stores/baseStores';
+import type { Stores } from '../../stores/stores';
+import type { AccessStores } from '../access/stores';
+import type { OnlineStores } from '../online/stores';
+import type { BuildStores } from '../build/stores';
+
+export async function openAlertsStores(
+  _deps: BaseDeps & AccessStores & OnlineStores & BuildStores,
+) {
+  return {};
+}
+
+export type AlertsStores = Awaited<ReturnType<typeof openAlertsStores>>;
+
+export function alertsStarts(_deps: BaseDeps & Stores): Stop[] {
+  return [];
+}
