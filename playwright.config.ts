@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import { defineConfig } from '@playwright/test';
+
+const PREVIEW_URL = `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`;
+
+export default defineConfig({
+  outputDir: 'build/e2e',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--disable-gpu',
+      ],
+    },
+  },
+  projects: [
+    { name: 'flows', testDir: '__tests__/e2e/flows', testMatch: '*.ts' },
+    { name: 'scenes', testDir: '__tests__/e2e/scenes', testMatch: '*.ts' },
+  ],
+  webServer: {
+    command: existsSync('dev/server/main.ts') ? 'npm run dev' : 'npm run preview --workspace dev',
+    url: PREVIEW_URL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+    env: { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
+  },
+});
