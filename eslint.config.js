@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
 /** A folder imports only from its own line and the lines below it. */

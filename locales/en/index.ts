@@ -4,6 +4,7 @@ import { alerts } from './alerts';
 import { assistant } from './assistant';
 import { common } from './common';
 import { contact } from './contact';
+import { countdown } from './countdown';
 import { currency } from './currency';
 import { features } from './features';
 import { guide } from './guide';
@@ -11,6 +12,7 @@ import { home } from './home';
 import { hotel } from './hotel';
 import { location } from './location';
 import { notes } from './notes';
+import { online } from './online';
 import { places } from './places';
 import { qibla } from './qibla';
 import { quran } from './quran';
@@ -25,6 +27,7 @@ export const en = {
   assistant,
   common,
   contact,
+  countdown,
   currency,
   features,
   guide,
@@ -32,6 +35,7 @@ export const en = {
   hotel,
   location,
   notes,
+  online,
   places,
   qibla,
   quran,

@@ -1,0 +1,3 @@
+import type { countdown as turkish } from '../tr/countdown';
+
+export const countdown: typeof turkish = {};
