@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { LightSample } from '../components/scenery/LightSample';
 import { Card } from '../components/ui/Card';
 import { Options } from '../components/ui/Options';
 import { Screen } from '../components/ui/Screen';
@@ -30,7 +31,11 @@ export function SettingsScreen() {
           title={t('settings.light')}
           options={[
             { value: 'auto', label: t('settings.lights.auto'), detail: t('settings.autoDetail') },
-            ...LIGHTS.map((value) => ({ value, label: t(`settings.lights.${value}`) })),
+            ...LIGHTS.map((value) => ({
+              value,
+              label: t(`settings.lights.${value}`),
+              picture: <LightSample light={value} />,
+            })),
           ]}
           value={saved.light}
           onChange={(light: typeof saved.light) => void write(preferences.save({ light }))}

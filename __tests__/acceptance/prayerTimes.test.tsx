@@ -27,7 +27,7 @@ describe('a fresh install in Istanbul, with location allowed', () => {
 
   test('names the city, both dates and the calendar', () => {
     expect(screen.getByText('İstanbul')).toBeVisible();
-    expect(screen.getByText('2 Şubat Salı · 25 Şaban 1448')).toBeVisible();
+    expect(screen.getByText('2 Şubat Salı · 25 Şaban')).toBeVisible();
     expect(screen.getByText('Diyanet takvimi')).toBeVisible();
   });
 

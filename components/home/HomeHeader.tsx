@@ -5,6 +5,7 @@ import { SPACE } from '../../constants/layout';
 import { useHijriLabel } from '../../hooks/useHijriLabel';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePlaceName, usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { useLargeText } from '../../hooks/useTheme';
 import { formatDay } from '../../utils/time/format';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -17,7 +18,9 @@ export function HomeHeader() {
   const language = useLanguage();
   const { today } = usePrayerTimes();
   const city = usePlaceName();
-  const dates = `${formatDay(today, 'withWeekday', language)} · ${useHijriLabel(today)}`;
+  const hijri = useHijriLabel(today);
+  const between = useLargeText() ? '\n' : ' · ';
+  const dates = formatDay(today, 'withWeekday', language) + between + hijri.short;
 
   return (
     <View style={styles.header}>

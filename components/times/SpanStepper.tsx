@@ -28,7 +28,7 @@ export function SpanStepper({ span, day, onChange }: SpanStepperProps) {
         </Text>
         {span === 'day' && (
           <Text variant="secondary" ink="secondary" align="center">
-            {hijri}
+            {hijri.withYear}
           </Text>
         )}
       </View>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { usePalette } from '../../hooks/useTheme';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 
 export type OptionsProps<Value> = {
   title: string;
-  options: readonly { value: Value; label: string; detail?: string }[];
+  options: readonly { value: Value; label: string; detail?: string; picture?: ReactNode }[];
   value: Value;
   onChange: (value: Value) => void;
 };
@@ -17,7 +18,7 @@ export function Options<Value>({ title, options, value, onChange }: OptionsProps
   const { cell } = usePalette();
   return (
     <View role="radiogroup" aria-label={title}>
-      {options.map(({ value: own, label, detail }) => {
+      {options.map(({ value: own, label, detail, picture }) => {
         const chosen = own === value;
         return (
           <Touchable
@@ -40,6 +41,7 @@ export function Options<Value>({ title, options, value, onChange }: OptionsProps
                 </Text>
               )}
             </View>
+            {picture}
           </Touchable>
         );
       })}

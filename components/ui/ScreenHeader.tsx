@@ -9,9 +9,10 @@ import { Text } from './Text';
 type ScreenHeaderProps = { title?: string; back: boolean; action?: ReactNode };
 
 export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
+  const hasButton = back || action !== undefined;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{back && <BackButton />}</View>
+      <View style={hasButton && styles.side}>{back && <BackButton />}</View>
       <View style={styles.title}>
         {title !== undefined && (
           <Text role="heading" variant="title" align="center">
@@ -19,7 +20,7 @@ export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
           </Text>
         )}
       </View>
-      <View style={styles.side}>{action}</View>
+      <View style={hasButton && styles.side}>{action}</View>
     </View>
   );
 }
@@ -40,6 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: SPACE.sm,
   },
-  side: { minWidth: TARGET, minHeight: TARGET },
-  title: { flex: 1 },
+  side: { minWidth: TARGET },
+  title: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
 });

@@ -1,26 +1,23 @@
+import { contrast } from '../../support/contrast';
+
 const NO_TEXT = '* { -webkit-text-fill-color: transparent !important; }';
 
 /** Measures each text in view against the pixels that are really behind it. */
 export async function findContrastFaults(page) {
   const picture = await page.screenshot({ style: NO_TEXT, scale: 'css' });
-  return page.evaluate(measure, picture.toString('base64'));
+  const samples = await page.evaluate(sampleTextEnds, picture.toString('base64'));
+  const weak = samples.filter(({ ink, ground }) => contrast(ink, ground) < 4.5);
+  return [...new Set(weak.map(({ text }) => `low contrast: ${text.slice(0, 40)}`))];
 }
 
-async function measure(base64) {
-  const bitmap = await createImageBitmap(
-    new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]),
-  );
+/** Runs in the page. */
+async function sampleTextEnds(base64) {
+  const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+  const bitmap = await createImageBitmap(new Blob([bytes]));
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d', {
     willReadFrequently: true,
   });
   canvas.drawImage(bitmap, 0, 0);
-
-  // WCAG 2's relative luminance.
-  function luminance([red, green, blue]) {
-    const linear = (value) =>
-      value <= 10 ? value / 3294.6 : ((value / 255 + 0.055) / 1.055) ** 2.4;
-    return 0.2126 * linear(red) + 0.7152 * linear(green) + 0.0722 * linear(blue);
-  }
 
   // What scrolls under the pill or a toast also passes through its shadow.
   const SHADOW = 24;
@@ -33,27 +30,23 @@ async function measure(base64) {
     return !shaded && document.elementFromPoint(x, y) === element;
   }
 
-  const faults = new Set();
+  const samples = [];
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   while (walker.nextNode()) {
     const { data: text, parentElement: element } = walker.currentNode;
     if (!/[\p{L}\p{N}]/u.test(text) || element.closest('svg, [aria-disabled=true]')) continue;
-    const ink = luminance(
-      getComputedStyle(element)
-        .color.match(/[\d.]+/g)
-        .map(Number),
-    );
+    const ink = getComputedStyle(element)
+      .color.match(/[\d.]+/g)
+      .map(Number);
     range.selectNode(walker.currentNode);
 
     for (const { left, right, top, height } of range.getClientRects()) {
       const y = top + height / 2;
-      for (const x of [left + 2, right - 2].filter((side) => isInPlainView(element, side, y))) {
-        const ground = luminance(canvas.getImageData(x, y, 1, 1).data);
-        const contrast = (Math.max(ink, ground) + 0.05) / (Math.min(ink, ground) + 0.05);
-        if (contrast < 4.5) faults.add(`contrast ${contrast.toFixed(1)}: ${text.slice(0, 40)}`);
+      for (const x of [left + 2, right - 2].filter((end) => isInPlainView(element, end, y))) {
+        samples.push({ text, ink, ground: [...canvas.getImageData(x, y, 1, 1).data] });
       }
     }
   }
-  return [...faults];
+  return samples;
 }

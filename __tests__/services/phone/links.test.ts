@@ -1,0 +1,14 @@
+import { openURL } from 'expo-linking';
+import { phoneLinks } from '../../../services/phone/links';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: async () => false }));
+
+test('a link is opened even though canOpenURL says no', async () => {
+  openURL.mockResolvedValue(true);
+  expect(await phoneLinks.open('tel:911')).toBe(true);
+});
+
+test('a link that no app takes is reported and does not throw', async () => {
+  openURL.mockRejectedValue(new Error('No Activity found'));
+  expect(await phoneLinks.open('tel:911')).toBe(false);
+});
