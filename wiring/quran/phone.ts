@@ -1,5 +1,9 @@
+import { createAudio } from '../../services/audio';
+import { createAudioSession } from '../../services/phone/audioSession';
+import { createPhoneSpeaker } from '../../services/phone/speaker';
 import type { QuranServices } from './services';
 
 export function quranPhone(): QuranServices {
-  return {};
+  const audioSession = createAudioSession();
+  return { audio: createAudio(createPhoneSpeaker(audioSession)) };
 }

@@ -1,1 +1,3 @@
-export type QuranServices = object;
+import type { Audio } from '../../services/audio';
+
+export type QuranServices = { audio: Audio };
