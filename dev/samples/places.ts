@@ -4,7 +4,12 @@ import { fold } from '../../utils/text/fold';
 
 const HOTELS: FoundPlace[] = [
   { name: 'Örnek Otel Ecyad', address: 'Ecyad Caddesi, Mekke', lat: 21.417, lon: 39.83 },
-  { name: 'Örnek Otel Misfele', address: 'İbrahim el-Halil Caddesi, Mekke', lat: 21.414, lon: 39.822 },
+  {
+    name: 'Örnek Otel Misfele',
+    address: 'İbrahim el-Halil Caddesi, Mekke',
+    lat: 21.414,
+    lon: 39.822,
+  },
   { name: 'Örnek Otel Merkeziye', address: 'Merkeziye, Medine', lat: 24.472, lon: 39.608 },
   { name: 'Sample Hotel Aziziyah', address: 'Aziziyah, Mecca', lat: 21.416, lon: 39.86 },
   { name: 'Sample Hotel Quba', address: 'Quba Road, Medina', lat: 24.461, lon: 39.611 },

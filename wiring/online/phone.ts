@@ -1,5 +1,6 @@
+import { createHttpBackend } from '../../services/http/backend';
 import type { OnlineServices } from './services';
 
 export function onlinePhone(): OnlineServices {
-  return {};
+  return { backend: createHttpBackend(process.env.EXPO_PUBLIC_API_URL) };
 }

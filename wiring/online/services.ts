@@ -1,1 +1,3 @@
-export type OnlineServices = object;
+import type { Backend } from '../../services/backend';
+
+export type OnlineServices = { backend: Backend };

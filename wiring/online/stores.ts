@@ -1,10 +1,13 @@
 import type { Stop } from '../../services/liveValue';
 import type { BaseDeps } from '../../stores/baseStores';
+import { openConsentStore } from '../../stores/consentStore';
+import { createGuestBackend } from '../../stores/guestBackend';
 import type { Stores } from '../../stores/stores';
 import type { AccessStores } from '../access/stores';
 
-export async function openOnlineStores(_deps: BaseDeps & AccessStores) {
-  return {};
+export async function openOnlineStores(deps: BaseDeps & AccessStores) {
+  const guestBackend = createGuestBackend(deps.services.backend, () => null);
+  return { guestBackend, consent: await openConsentStore(deps) };
 }
 
 export type OnlineStores = Awaited<ReturnType<typeof openOnlineStores>>;
