@@ -1,0 +1,67 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+
+/** A mistake in a file that staff edit. Its message is for them: one line a mistake. */
+export class ContentError extends Error {
+  constructor(file: string, mistakes: string[]) {
+    const name = path.relative(process.cwd(), file);
+    super(mistakes.map((mistake) => `${name}: ${mistake}`).join('\n'));
+  }
+}
+
+function readText(file: string): string {
+  if (!existsSync(file)) throw new ContentError(file, ['there is no such file']);
+  const bytes = readFileSync(file);
+  try {
+    // The decoder drops the byte-order mark that Windows editors write.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ContentError(file, ['it is not saved as UTF-8. Choose UTF-8 in "Save as"']);
+  }
+}
+
+function parseJson(file: string, text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const cause = (error as SyntaxError).message.replace(
+      /at position (\d+).*/,
+      (_, position: string) => `on line ${text.slice(0, Number(position)).split('\n').length}`,
+    );
+    throw new ContentError(file, [`it is not valid JSON: ${cause}`]);
+  }
+}
+
+function field(value: unknown, key: PropertyKey): unknown {
+  return (value as Record<PropertyKey, unknown> | null | undefined)?.[key];
+}
+
+/** Staff know an entry of a list by its id. One with none goes by its number, counted from 1. */
+function entryName(entry: unknown, index: number): string {
+  const id = field(entry, 'id') ?? field(entry, 'placeId');
+  return typeof id === 'string' ? `"${id}"` : `entry ${index + 1}`;
+}
+
+function trail(value: unknown, [key, ...rest]: PropertyKey[]): string[] {
+  if (key === undefined) return [];
+  const child = field(value, key);
+  return [typeof key === 'number' ? entryName(child, key) : String(key), ...trail(child, rest)];
+}
+
+/** Throws a `ContentError` that names the file, the entry and the field of every mistake. */
+export function readJson<Schema extends z.core.$ZodType>(
+  file: string,
+  schema: Schema,
+): z.output<Schema> {
+  const json = parseJson(file, readText(file));
+  const result = z.safeParse(schema, json, {
+    error: (issue) => (issue.input === undefined ? 'is missing' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const mistakes = result.error.issues.map((issue) =>
+    [trail(json, issue.path).join(' > '), issue.message].filter(Boolean).join(': '),
+  );
+  throw new ContentError(file, mistakes);
+}
