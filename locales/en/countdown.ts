@@ -1,3 +1,3 @@
 import type { countdown as turkish } from '../tr/countdown';
 
-export const countdown: typeof turkish = {};
+export const countdown: typeof turkish = { title: 'Live countdown' };

@@ -1,1 +1,1 @@
-export const countdown = {};
+export const countdown = { title: 'Canlı geri sayım' };

@@ -1,5 +1,8 @@
+import { phoneCountdown } from '../../services/phone/countdown';
+import { phoneExactAlarms } from '../../services/phone/exactAlarms';
+import { bundledMedia } from '../../services/phone/media';
 import type { BuildServices } from './services';
 
 export function buildPhone(): BuildServices {
-  return {};
+  return { countdown: phoneCountdown, exactAlarms: phoneExactAlarms, media: bundledMedia() };
 }
