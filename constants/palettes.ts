@@ -133,7 +133,7 @@ export const TILE_GRADIENTS = {
 } as const satisfies Record<string, Gradient>;
 
 /** Text and marks on a hero or a tile. */
-export const ON_GRADIENT = { onGradient: '#FFFFFF', goldOnGradient: '#FFE2A0' } as const;
+export const ON_GRADIENT = { onGradient: '#FFFFFF', goldOnGradient: '#FFE4A6' } as const;
 
 /** A quiet fill on a hero or a tile. */
 export const SHADE_ON_GRADIENT = 'rgba(0, 0, 0, 0.22)';

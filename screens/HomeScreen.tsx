@@ -1,4 +1,5 @@
 import { FeatureTiles } from '../components/features/FeatureTiles';
+import { ArefeCard } from '../components/guide/ArefeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { NextPrayerHero } from '../components/home/NextPrayerHero';
 import { TodayCard } from '../components/home/TodayCard';
@@ -11,6 +12,7 @@ export function HomeScreen() {
     <Screen scene={<HomeHeader />}>
       <NextPrayerHero />
       <PlaceBanner tone="fault" />
+      <ArefeCard />
       <TodayCard />
       <CityClockBanner />
       <PlaceBanner tone="notice" />
