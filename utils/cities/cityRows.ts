@@ -4,7 +4,10 @@ import type { City } from './city';
 export type CityRow = [
   lat: number,
   lon: number,
-  /** Each of its names as `searchKey` spells it, between bars: `|koln|cologne|`. */
+  /**
+   * Its names as `searchKey` spells them, between bars: `|koln|cologne|`. A place with a region
+   * also has the two together: `|meram|,konya meram,meram konya`.
+   */
   keys: string,
   name: string,
   /** Empty when it is the same as the name. */

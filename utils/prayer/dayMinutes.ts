@@ -1,5 +1,7 @@
 import { type Prayer, PRAYERS } from '../../constants/prayers';
-import type { CalendarDay } from '../time/calendarDay';
+import { MINUTE_MS } from '../../constants/time';
+import { type CalendarDay, utcMidnight } from '../time/calendarDay';
+import type { Instant } from '../time/zone';
 
 export const DAY_MINUTES = 1440;
 
@@ -18,6 +20,11 @@ export function byPrayer<Value>(valueOf: (prayer: Prayer) => Value): Record<Pray
     maghrib: valueOf('maghrib'),
     isha: valueOf('isha'),
   };
+}
+
+export function toInstants(times: DayMinutes, day: CalendarDay): Record<Prayer, Instant> {
+  const midnight = utcMidnight(day);
+  return byPrayer((prayer) => midnight + times[prayer] * MINUTE_MS);
 }
 
 /** False too when a time is NaN, which is how a missing sunrise or sunset shows. */

@@ -4,7 +4,7 @@ import { adhanMinutes } from './adhanMinutes';
 import { type Calendar, DAY_MINUTES, type DayMinutes, byPrayer } from './dayMinutes';
 import { NORTHERN_ISHA_ANGLE, withNorthernSummer } from './northernSummer';
 import type { ReferencePoint } from './referencePoint';
-import { remember } from './remember';
+import { remember } from '../cache/remember';
 import type { PrayerSettings } from './settings';
 import { minutesFromNoonToAsr, sunAt } from './sun';
 

@@ -2,7 +2,7 @@ import { DAY_MS } from '../../constants/time';
 import type { Coordinates } from '../geo/coordinates';
 import { addDays, type CalendarDay, utcMidnight } from '../time/calendarDay';
 import { type Calendar, DAY_MINUTES, type DayMinutes } from './dayMinutes';
-import { remember } from './remember';
+import { remember } from '../cache/remember';
 import { meanNoon, minutesFromNoon, sunAt } from './sun';
 
 export const NORTHERN_ISHA_ANGLE = 16;

@@ -1,7 +1,7 @@
 import { CalculationMethod, HighLatitudeRule, Madhab } from 'adhan';
 import type { Coordinates } from '../geo/coordinates';
 import { adhanMinutes } from './adhanMinutes';
-import type { Calendar } from './dayMinutes';
+import { byPrayer, type Calendar } from './dayMinutes';
 import type { PrayerSettings } from './settings';
 
 const PRESETS = {
@@ -24,5 +24,10 @@ export function presetCalendar(
   parameters.madhab = settings.asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
   // adhan's default puts Isha and İmsak in the same minute on a northern summer night.
   parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
-  return (day) => adhanMinutes(parameters, point, day);
+
+  return (day) => {
+    const times = adhanMinutes(parameters, point, day);
+    // adhan's own rounding leaves milliseconds on a time that it took from a share of the night.
+    return byPrayer((prayer) => Math.round(times[prayer]));
+  };
 }

@@ -26,5 +26,5 @@ export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   // Diyanet publishes the standard Asr, although most Turks are Hanafi.
   asrSchool: 'standard',
   hijriCorrection: 0,
-  liveCountdown: true,
+  liveCountdown: false,
 };

@@ -4,11 +4,11 @@ import { MINUTE_MS } from '../../constants/time';
 import { type Coordinates, distanceKm } from '../geo/coordinates';
 import { addDays, type CalendarDay, utcMidnight } from '../time/calendarDay';
 import type { Instant, Zone } from '../time/zone';
-import { type Calendar, DAY_MINUTES, byPrayer, isInOrder } from './dayMinutes';
+import { type Calendar, DAY_MINUTES, isInOrder, toInstants } from './dayMinutes';
 import { diyanetCalendar } from './diyanet';
 import { presetCalendar } from './presets';
 import { type ReferencePoint, referencePoint } from './referencePoint';
-import { remember } from './remember';
+import { remember } from '../cache/remember';
 import type { Method, PrayerSettings } from './settings';
 import { meanNoon } from './sun';
 import { ummAlQuraCalendar } from './ummAlQura';
@@ -74,9 +74,7 @@ export function timetableFor(
     approximate: Math.abs(point.lat) > APPROXIMATE_BEYOND_LAT,
     timesOn: remember((day: CalendarDay) => {
       const solarDay = addDays(day, -daysAheadOfSun(zone, point.lon, day));
-      const midnight = utcMidnight(solarDay);
-      const minutes = minutesOn(solarDay);
-      return byPrayer((prayer) => midnight + minutes[prayer] * MINUTE_MS);
+      return toInstants(minutesOn(solarDay), solarDay);
     }),
   };
 }
