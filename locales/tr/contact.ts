@@ -1,1 +1,21 @@
-export const contact = {};
+export const contact = {
+  yourOperator: 'Acenteniz',
+  promise: 'Yolculuk boyunca bir dokunuş uzağınızda.',
+  whatsapp: 'WhatsApp',
+  call: 'Ara',
+  email: 'E-posta',
+  duty: 'Suudi Arabistan nöbetçi hattı',
+  emergencyTitle: 'Suudi Arabistan acil numaraları',
+  helpTitle: 'Danışma hatları',
+  numbers: {
+    emergency: 'Acil çağrı merkezi',
+    ambulance: 'Ambulans',
+    police: 'Polis',
+    fire: 'İtfaiye',
+    traffic: 'Trafik kazası',
+    health: 'Sağlık danışma hattı',
+    pilgrimCare: 'Hac ve Umre Bakanlığı',
+    consulate: 'Konsolosluk Çağrı Merkezi',
+  },
+  cannotOpen: 'Telefonunuzda bunu açacak bir uygulama bulunamadı. Kopyalayıp kullanabilirsiniz.',
+};

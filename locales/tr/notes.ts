@@ -1,1 +1,5 @@
-export const notes = {};
+export const notes = {
+  saveTo: 'Notlara kaydet',
+  write: 'Not yaz',
+  added: 'Notlarınıza eklendi',
+};

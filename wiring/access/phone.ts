@@ -1,5 +1,6 @@
+import { bundledOperator } from '../../services/phone/operator';
 import type { AccessServices } from './services';
 
 export function accessPhone(): AccessServices {
-  return {};
+  return { operator: bundledOperator() };
 }

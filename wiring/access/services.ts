@@ -1,1 +1,3 @@
-export type AccessServices = object;
+import type { Operator } from '../../services/operator';
+
+export type AccessServices = { operator: Operator };
