@@ -1,0 +1,22 @@
+import type { Operator } from '../../services/operator';
+import { ContentError, readJson } from '../content/readJson';
+import { operatorSchema } from './operatorSchema';
+import { storeObstacles } from './storeObstacles';
+
+type Environment = Record<string, string | undefined>;
+
+export function operatorFile(env: Environment): string {
+  if (env.OPERATOR_FILE) return env.OPERATOR_FILE;
+  throw new Error(
+    "Set OPERATOR_FILE to the JSON file with the operator's details. docs/operator-file.md describes it.",
+  );
+}
+
+/** The operator that OPERATOR_FILE names. With APP_ENV=production it must be fit for the stores. */
+export function readOperator(env: Environment): Operator {
+  const file = operatorFile(env);
+  const operator = readJson(file, operatorSchema);
+  const obstacles = env.APP_ENV === 'production' ? storeObstacles(operator) : [];
+  if (obstacles.length > 0) throw new ContentError(file, obstacles);
+  return operator;
+}
