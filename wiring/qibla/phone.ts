@@ -1,5 +1,6 @@
+import { phoneCompass } from '../../services/phone/compass';
 import type { QiblaServices } from './services';
 
 export function qiblaPhone(): QiblaServices {
-  return {};
+  return { compass: phoneCompass };
 }

@@ -1,1 +1,3 @@
-export type QiblaServices = object;
+import type { CompassService } from '../../services/compass';
+
+export type QiblaServices = { compass: CompassService };
