@@ -7,6 +7,7 @@ export const qibla: typeof turkish = {
     still: 'Still dial with north at the top. The qibla is {{bearing}} clockwise from north.',
     blank: 'Qibla compass. No direction is shown.',
   },
+  cardinals: { north: 'N', east: 'E', south: 'S', west: 'W' },
   turn: {
     left: 'Turn {{degrees}}° left',
     right: 'Turn {{degrees}}° right',

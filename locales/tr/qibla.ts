@@ -5,6 +5,7 @@ export const qibla = {
     still: 'Sabit kadran, kuzey yukarıda. Kıble, kuzeyden saat yönünde {{bearing}}.',
     blank: 'Kıble pusulası. Yön gösterilmiyor.',
   },
+  cardinals: { north: 'K', east: 'D', south: 'G', west: 'B' },
   turn: {
     left: '{{degrees}}° sola dönün',
     right: '{{degrees}}° sağa dönün',

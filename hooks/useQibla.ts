@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { cityName } from '../utils/cities/city';
+import { nearestCity } from '../utils/cities/nearestCity';
+import { lastKnownPosition } from '../utils/place/lastKnownPosition';
+import { qiblaFrom } from '../utils/qibla/qibla';
+import { useLanguage } from './useLanguage';
+import { useLivePosition } from './useLivePosition';
+import { usePrayerTimes } from './usePrayerTimes';
+import { useStores } from './useStores';
+
+/** The qibla from where the phone is, even when the prayer times follow a chosen city. */
+export function useQibla() {
+  const language = useLanguage();
+  const { place } = usePrayerTimes();
+  const earlierFix = useStore(useStores().place, (state) => state.fix);
+  const location = useLivePosition();
+
+  const position = location.fix ?? lastKnownPosition(place, earlierFix);
+  const measured = location.fix ?? earlierFix;
+  const city = useMemo(
+    () => (measured && place.source === 'manual' ? nearestCity(measured) : place.city),
+    [measured, place],
+  );
+
+  return {
+    qibla: qiblaFrom(position),
+    position,
+    location,
+    city: cityName(city, language),
+    /** True while the phone has not confirmed that the pilgrim is in that city. */
+    isCityAssumed: !measured,
+  };
+}
