@@ -68,3 +68,8 @@ aside :is(ol, ul) {
   overflow-y: auto;
   overflow-wrap: anywhere;
 }
+
+/* On a phone, an input of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -8,12 +8,13 @@ import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { SPACE } from '../constants/layout';
+import { useServices } from '../hooks/useServices';
 import { useStores } from '../hooks/useStores';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const operator = { name: 'Örnek Turizm' };
+  const { operator } = useServices();
   const { place } = useStores();
   const [locating, setLocating] = useState(false);
 

@@ -1,8 +1,10 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../../database/database';
+import { refikSystem } from '../../modules/refik-system';
 
 export async function connectSqlite(): Promise<SqlConnection> {
   const sqlite = await openDatabaseAsync('refik.db');
+  await refikSystem()?.excludeFromBackup?.(defaultDatabaseDirectory as string);
   return {
     exec: (sql) => sqlite.execAsync(sql),
     async run(sql, values = []) {
