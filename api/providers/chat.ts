@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+import { Refusal } from '../refusal';
+import { modelClient, type ModelHost } from './modelClient';
+import { assistantPrompt, translationPrompt } from './prompts';
+import type { Providers } from './providers';
+
+/** Reasoning comes in fields beside this one, and is not for the pilgrim. */
+const words = z.object({ content: z.nullish(z.string()) });
+
+const streamEvent = z.object({
+  choices: z.nullish(
+    z.array(z.object({ delta: z.nullish(words), finish_reason: z.nullish(z.string()) })),
+  ),
+});
+
+const completion = z.object({ choices: z.array(z.object({ message: words })) });
+
+export function chatProvider(host: ModelHost, model: string): Providers['chat'] {
+  const { completions } = modelClient(host).chat;
+
+  return {
+    async *answer(question, signal) {
+      const messages = assistantPrompt(question);
+      const events = await completions.create({ model, messages, stream: true }, { signal });
+      let ending: string | null | undefined;
+      for await (const event of events) {
+        const choice = streamEvent.parse(event).choices?.[0];
+        ending = choice?.finish_reason ?? ending;
+        yield choice?.delta?.content ?? '';
+      }
+      // The library ends quietly when a stream is cut or aborted.
+      if (!ending) throw new Refusal('failed', "The provider's answer broke off.");
+      if (ending === 'length') yield '…';
+    },
+
+    async translate(speech, signal) {
+      const messages = translationPrompt(speech);
+      const reply = await completions.create({ model, messages }, { signal });
+      return completion.parse(reply).choices[0]?.message.content ?? '';
+    },
+  };
+}

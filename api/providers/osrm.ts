@@ -1,0 +1,45 @@
+import * as z from 'zod/mini';
+import { routeReply } from '../contract';
+import { getJson } from './getJson';
+import type { Providers } from './providers';
+
+/** With no such limit, a point far from every path gets a route to somewhere else. */
+const NEAREST_PATH_M = 500;
+
+const reply = z.union([
+  z.object({ code: z.enum(['NoRoute', 'NoSegment']) }),
+  z.object({
+    code: z.literal('Ok'),
+    waypoints: z.array(z.object({ distance: z.number() })),
+    routes: z.array(
+      z.object({
+        distance: z.number(),
+        duration: z.number(),
+        geometry: z.object({ coordinates: z.array(z.tuple([z.number(), z.number()])) }),
+      }),
+    ),
+  }),
+]);
+
+export function osrmProvider(url: string): Providers['routes'] {
+  const params = {
+    overview: 'full',
+    geometries: 'geojson',
+    radiuses: `${NEAREST_PATH_M};${NEAREST_PATH_M}`,
+  };
+
+  return async ({ from, to }, signal) => {
+    const address = `${url}/route/v1/foot/${from.lon},${from.lat};${to.lon},${to.lat}`;
+    const found = reply.parse(await getJson(address, { params, signal, statuses: [200, 400] }));
+    if (found.code !== 'Ok') return null;
+
+    const [walk] = found.routes;
+    // Other servers speak this protocol too, and may not keep to the radius.
+    if (!walk || found.waypoints.some(({ distance }) => distance > NEAREST_PATH_M)) return null;
+    return routeReply.parse({
+      points: walk.geometry.coordinates.map(([lon, lat]) => ({ lat, lon })),
+      distanceM: Math.round(walk.distance),
+      durationS: Math.round(walk.duration),
+    });
+  };
+}
