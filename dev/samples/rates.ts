@@ -1,5 +1,5 @@
-/** Round numbers, so that nobody takes them for today's. */
-const PER_RIYAL: Record<string, number> = {
+/** What a riyal buys, in round numbers so that nobody takes them for today's. */
+export const SAMPLE_RATES = {
   SAR: 1,
   TRY: 10,
   USD: 0.25,
@@ -16,11 +16,3 @@ const PER_RIYAL: Record<string, number> = {
   PKR: 80,
   QAR: 1,
 };
-
-export function sampleRates(base: string): Record<string, number> {
-  const perRiyal = PER_RIYAL[base];
-  if (!perRiyal) return {};
-  return Object.fromEntries(
-    Object.entries(PER_RIYAL).map(([code, rate]) => [code, rate / perRiyal]),
-  );
-}

@@ -11,13 +11,3 @@ export const SAMPLE_SENTENCE: Record<SpokenLanguage, string> = {
   fr: 'Exemple : Où est la pharmacie la plus proche ?',
   de: 'Beispiel: Wo ist die nächste Apotheke?',
 };
-
-/** MPEG-1 layer 3, mono, 32 kbit/s at 48 kHz: each frame is 96 bytes and lasts 24 ms. */
-const FRAME = { header: [0xff, 0xfb, 0x14, 0xc0], bytes: 96 };
-const FRAME_COUNT = 50;
-
-export function silentMp3(): Uint8Array {
-  const sound = new Uint8Array(FRAME.bytes * FRAME_COUNT);
-  for (let start = 0; start < sound.length; start += FRAME.bytes) sound.set(FRAME.header, start);
-  return sound;
-}

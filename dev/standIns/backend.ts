@@ -2,8 +2,10 @@ import type { Backend, Caller, Endpoint, Failure, Reply } from '../../services/b
 import { watchedCall } from '../../services/http/watchedCall';
 import { sampleAnswer } from '../samples/answer';
 import { samplePlaces, sampleRoute } from '../samples/places';
-import { sampleRates } from '../samples/rates';
-import { SAMPLE_SENTENCE, silentMp3 } from '../samples/speech';
+import { SAMPLE_RATES } from '../samples/rates';
+import { SAMPLE_SENTENCE } from '../samples/speech';
+import { toneMp3 } from '../server/tone';
+import { TEST_CODE } from '../testCode';
 import type { World } from '../world';
 import { standInClock } from './clock';
 
@@ -18,7 +20,7 @@ type PretendServer = {
 };
 
 export function standInBackend(world: World) {
-  const server: PretendServer = { codes: [''], failure: null, delayMs: 0, calls: [] };
+  const server: PretendServer = { codes: [TEST_CODE], failure: null, delayMs: 0, calls: [] };
 
   function endpoint<Request, Value>(
     to: keyof Backend,
@@ -51,11 +53,11 @@ export function standInBackend(world: World) {
       ok: true,
       value: { srcText: SAMPLE_SENTENCE[srcLang], tgtText: SAMPLE_SENTENCE[tgtLang] },
     })),
-    speak: endpoint('speak', () => ({ ok: true, value: silentMp3() })),
-    rates: endpoint('rates', ({ base }) => {
+    speak: endpoint('speak', () => ({ ok: true, value: toneMp3(1) })),
+    rates: endpoint('rates', () => {
       const fetchedAt = new Date(standInClock(world).now()).toISOString();
       const publishedOn = fetchedAt.slice(0, 10);
-      return { ok: true, value: { base, rates: sampleRates(base), fetchedAt, publishedOn } };
+      return { ok: true, value: { base: 'SAR', rates: SAMPLE_RATES, fetchedAt, publishedOn } };
     }),
     places: endpoint('places', ({ q }) => ({ ok: true, value: { places: samplePlaces(q) } })),
     route: endpoint('route', (request) => {

@@ -16,15 +16,13 @@ function pointAsText({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)},${lon.toFixed(5)}`;
 }
 
-/** In a build that was given no address, every online feature is unavailable. */
-export function createHttpBackend(apiUrl: string | undefined): Backend {
+export function createHttpBackend(apiUrl: string): Backend {
   function connect<Value>(
     path: string,
     { code, signal }: Caller,
     call: (connection: Connection) => Promise<Reply<Value>>,
   ): Promise<Reply<Value>> {
-    if (!apiUrl) return Promise.resolve({ ok: false, failure: 'unavailable' });
-    const url = apiUrl.replace(/\/$/, '') + path;
+    const url = apiUrl + path;
     const headers = { Authorization: `Bearer ${code}` };
     return watchedCall(signal, (watch) => call({ ...watch, url, headers }));
   }

@@ -1,6 +1,7 @@
 import { createHttpBackend } from '../../services/http/backend';
+import { bundledOperator } from '../../services/phone/operator';
 import type { OnlineServices } from './services';
 
 export function onlinePhone(): OnlineServices {
-  return { backend: createHttpBackend(process.env.EXPO_PUBLIC_API_URL) };
+  return { backend: createHttpBackend(bundledOperator().apiUrl) };
 }

@@ -6,7 +6,7 @@ import type { Stores } from '../../stores/stores';
 import type { AccessStores } from '../access/stores';
 
 export async function openOnlineStores(deps: BaseDeps & AccessStores) {
-  const guestBackend = createGuestBackend(deps.services.backend, () => null);
+  const guestBackend = createGuestBackend(deps.services.backend, () => deps.access.getState().code);
   return { guestBackend, consent: await openConsentStore(deps) };
 }
 
