@@ -1,3 +1,47 @@
 import type { quran as turkish } from '../tr/quran';
 
-export const quran: typeof turkish = {};
+export const quran: typeof turkish = {
+  search: 'Search surahs',
+  searchHint: 'Search: Yasin, 67, 2:255',
+  noMatch: {
+    title: 'No surah found',
+    message: 'Type the name of a surah, or its number from 1 to 114.',
+  },
+  noSuchSurah: 'This link names no surah. Go back and choose one from the list.',
+  noSuchVerse: 'No verse {{verse}}; this surah has {{verseCount}}',
+  goToVerse: 'Go to verse {{verse}}',
+  begin: 'Begin with Fâtiha',
+  continue: 'Continue reading',
+  verseCount: '{{verseCount}} verses',
+  surahFacts: 'Surah {{number}} · {{verseCount}} verses',
+  verse: 'Verse {{verse}}',
+  verseOf: '{{surah}}, verse {{verse}}',
+  basmala: 'Basmala',
+  meaningBelow: 'The meaning is under verse {{verse}}',
+  previousSurah: 'Previous surah',
+  nextSurah: 'Next surah',
+  credit: 'Arabic text: Tanzil (tanzil.net)\nMeaning: {{meaning}}',
+  listenFromHere: 'Listen from here',
+  player: {
+    play: 'Play',
+    pause: 'Pause',
+    previous: 'Previous verse',
+    next: 'Next verse',
+    offline: 'Audio needs connection',
+    failed: 'The audio did not load',
+  },
+  settings: {
+    title: 'Reading settings',
+    size: 'Text size',
+    percent: '{{sizePercent}}%',
+    smaller: 'Smaller text',
+    larger: 'Larger text',
+    meaning: 'Turkish meaning',
+    reciter: 'Reciter',
+  },
+  reciters: {
+    alafasy: 'Mishary Alafasy',
+    sudais: 'Abdurrahman as-Sudais',
+    husary: 'Mahmoud al-Husary',
+  },
+};

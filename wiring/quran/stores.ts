@@ -1,16 +1,24 @@
 import type { Stop } from '../../services/liveValue';
 import type { BaseDeps } from '../../stores/baseStores';
+import { openReaderSettingsStore, openReadingStore } from '../../stores/readingStores';
+import { createRecitationStore, startRecitationUpkeep } from '../../stores/recitationStore';
 import type { Stores } from '../../stores/stores';
 import type { AccessStores } from '../access/stores';
 import type { OnlineStores } from '../online/stores';
 import type { BuildStores } from '../build/stores';
 
-export async function openQuranStores(_deps: BaseDeps & AccessStores & OnlineStores & BuildStores) {
-  return {};
+export async function openQuranStores(deps: BaseDeps & AccessStores & OnlineStores & BuildStores) {
+  const reading = await openReadingStore(deps);
+  const readerSettings = await openReaderSettingsStore(deps);
+  return {
+    reading,
+    readerSettings,
+    recitation: createRecitationStore({ ...deps, reading, readerSettings }),
+  };
 }
 
 export type QuranStores = Awaited<ReturnType<typeof openQuranStores>>;
 
-export function quranStarts(_deps: BaseDeps & Stores): Stop[] {
-  return [];
+export function quranStarts(deps: BaseDeps & Stores): Stop[] {
+  return [startRecitationUpkeep(deps)];
 }

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import meaning from '../../assets/quran/meaning.json';
+import { SPACE } from '../../constants/layout';
+import { TANZIL_URL } from '../../constants/quran';
+import { useNeighbourSurahs } from '../../hooks/useNeighbourSurahs';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { Button } from '../ui/Button';
+import { SideBySide } from '../ui/SideBySide';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+type SurahClosingProps = { surah: number };
+
+export function SurahClosing({ surah }: SurahClosingProps) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { previous, next } = useNeighbourSurahs(surah);
+  const credit = t('quran.credit', { meaning: meaning.credit });
+
+  return (
+    <View style={styles.closing}>
+      <SideBySide>
+        {!previous.disabled && <Button kind="outline" {...previous} />}
+        {!next.disabled && <Button kind="outline" {...next} />}
+      </SideBySide>
+      <Touchable role="link" label={credit} onPress={() => void openLink(TANZIL_URL)}>
+        <Text variant="secondary" ink="secondary" align="center">
+          {credit}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: { gap: SPACE.lg, paddingTop: SPACE.xxl },
+});
