@@ -1,21 +1,21 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { LANGUAGES } from '../constants/languages';
 import { MECCA, MEDINA } from '../utils/cities/holyCities';
-import { toRows } from './cities/rows';
+import { keysOf, lineOf } from './cities/lines';
 import { turkishEntries } from './cities/turkey';
 import { foreignEntries } from './cities/world';
 import { runCommand } from './support/runCommand';
 
 const FOLDER = join(__dirname, '../assets/cities');
 
+function write(file: string, data: unknown): void {
+  writeFileSync(join(FOLDER, file), `${JSON.stringify(data, null, 1)}\n`);
+}
+
 /** Hermes has no Intl.DisplayNames, so the names are written out here. */
-function countryLine(code: string): string {
-  const names = LANGUAGES.map((language) => [
-    language,
-    new Intl.DisplayNames(language, { type: 'region' }).of(code),
-  ]);
-  return `"${code}":${JSON.stringify(Object.fromEntries(names))}`;
+function countryNames(language: string, codes: string[]) {
+  const names = new Intl.DisplayNames(language, { type: 'region' });
+  return Object.fromEntries(codes.map((code) => [code, names.of(code)]));
 }
 
 runCommand(async () => {
@@ -28,10 +28,13 @@ runCommand(async () => {
     ...(await turkishEntries()),
     ...(await foreignEntries()),
   ];
-  const cities = toRows(entries).map((row) => JSON.stringify(row));
-  const countries = [...new Set(entries.map((entry) => entry.country))].sort().map(countryLine);
+  const countries = [...new Set(entries.map((entry) => entry.country))].sort();
 
-  writeFileSync(join(FOLDER, 'cities.json'), `[\n${cities.join(',\n')}\n]\n`);
-  writeFileSync(join(FOLDER, 'countries.json'), `{\n${countries.join(',\n')}\n}\n`);
-  console.log(`Wrote ${cities.length} places in ${countries.length} countries to assets/cities.`);
+  write(
+    'cities.json',
+    entries.map((entry) => lineOf(entry, entries)),
+  );
+  write('searchKeys.json', entries.map(keysOf));
+  write('countries.json', { tr: countryNames('tr', countries), en: countryNames('en', countries) });
+  console.log(`Wrote ${entries.length} places in ${countries.length} countries to assets/cities.`);
 });

@@ -13,7 +13,7 @@ export type City = {
   zone: string;
 };
 
-const COUNTRY_NAMES: Partial<Record<string, Record<Language, string>>> = countries;
+const COUNTRY_NAMES: Record<Language, Partial<Record<string, string>>> = countries;
 
 export function cityName(city: City, language: Language): string {
   return language === 'tr' ? city.name : city.nameEn;
@@ -21,6 +21,6 @@ export function cityName(city: City, language: Language): string {
 
 /** `İstanbul, Türkiye` for Kadıköy, and `Almanya` for Köln. */
 export function cityArea(city: City, language: Language): string {
-  const country = COUNTRY_NAMES[city.country]?.[language] ?? city.country;
+  const country = COUNTRY_NAMES[language][city.country] ?? city.country;
   return city.region ? `${city.region}, ${country}` : country;
 }

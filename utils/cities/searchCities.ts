@@ -1,5 +1,5 @@
 import type { City } from './city';
-import { cityOf, cityRows, COLUMN } from './cityRows';
+import { cityAt, cityKeys } from './cityList';
 import { searchKey } from './searchKey';
 
 const MOST_RESULTS = 30;
@@ -9,9 +9,11 @@ export function searchCities(query: string): City[] {
   const key = searchKey(query);
   if (!key) return [];
 
-  const matches = cityRows().filter((row) => row[COLUMN.keys].includes(key));
-  const ranked = [`|${key}|`, `|${key}`, ` ${key}`, key].flatMap((pattern) =>
-    matches.filter((row) => row[COLUMN.keys].includes(pattern)).slice(0, MOST_RESULTS),
-  );
-  return [...new Set(ranked)].slice(0, MOST_RESULTS).map(cityOf);
+  const found = new Set<number>();
+  for (const pattern of [`|${key}|`, `|${key}`, ` ${key}`, key]) {
+    cityKeys().forEach((keys, index) => {
+      if (found.size < MOST_RESULTS && keys.includes(pattern)) found.add(index);
+    });
+  }
+  return [...found].map(cityAt);
 }

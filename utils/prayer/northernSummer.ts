@@ -54,11 +54,16 @@ function estimatedTwilight(times: DayMinutes, share: number): Record<Twilight, n
   };
 }
 
-/** Walks away from midsummer, and gives up at midwinter. */
+/** The first day towards midwinter from which a condition holds, found by halving. */
 function firstDayWhere(holds: (day: number) => boolean, from: number, side: Side): number {
-  let day = from;
-  while (Math.abs(day) < HALF_YEAR_DAYS && !holds(day)) day += side;
-  return day;
+  let near = Math.abs(from);
+  let far = HALF_YEAR_DAYS;
+  while (near < far) {
+    const middle = Math.floor((near + far) / 2);
+    if (holds(side * middle)) far = middle;
+    else near = middle + 1;
+  }
+  return side * near;
 }
 
 /** One year's estimates and ramps. It answers null on the days when the sun's own times stand. */

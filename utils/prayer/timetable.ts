@@ -4,8 +4,9 @@ import { MINUTE_MS } from '../../constants/time';
 import { type Coordinates, distanceKm } from '../geo/coordinates';
 import { addDays, type CalendarDay, utcMidnight } from '../time/calendarDay';
 import type { Instant, Zone } from '../time/zone';
-import { type Calendar, DAY_MINUTES, isInOrder, toInstants } from './dayMinutes';
+import { DAY_MINUTES, toInstants } from './dayMinutes';
 import { diyanetCalendar } from './diyanet';
+import { atNearestOrderlyLatitude } from './polar';
 import { presetCalendar } from './presets';
 import { type ReferencePoint, referencePoint } from './referencePoint';
 import { remember } from '../cache/remember';
@@ -23,7 +24,6 @@ export type Timetable = {
 
 const HEJAZ_KM = 250;
 const APPROXIMATE_BEYOND_LAT = 60;
-const LATITUDE_STEP = 0.5;
 
 function localMethod(position: Coordinates): Timetable['method'] {
   const inHejaz = [KAABA, PROPHETS_MOSQUE].some((site) => distanceKm(position, site) <= HEJAZ_KM);
@@ -34,19 +34,6 @@ function calendarOf(method: Timetable['method'], point: ReferencePoint, settings
   if (method === 'diyanet') return diyanetCalendar(point, settings);
   if (method === 'ummAlQura') return ummAlQuraCalendar(point, settings);
   return presetCalendar(method, point, settings);
-}
-
-/** A polar day or night has no six times, so it borrows those of the nearest latitude that has. */
-function atNearestOrderlyLatitude(calendarAt: (lat: number) => Calendar, start: number): Calendar {
-  return (day) => {
-    let lat = start;
-    let times = calendarAt(lat)(day);
-    while (!isInOrder(times) && Math.abs(lat) > LATITUDE_STEP) {
-      lat -= Math.sign(lat) * LATITUDE_STEP;
-      times = calendarAt(lat)(day);
-    }
-    return times;
-  };
 }
 
 /**
