@@ -1,1 +1,126 @@
-export const alerts = {};
+export const alerts = {
+  titles: {
+    prayer: { now: '{{prayer}} vakti girdi', soon: '{{prayer}} vaktine {{minutes}} dakika kaldı' },
+    sunrise: { now: 'Güneş doğdu', soon: 'Güneşin doğmasına {{minutes}} dakika kaldı' },
+  },
+  notices: {
+    ending: {
+      title: "Uyarılar için Refik'i açın",
+      body: 'Vakit uyarıları yarın bitiyor. Uygulamayı açınca bir hafta daha kurulur.',
+    },
+    ended: {
+      title: 'Vakit uyarıları durdu',
+      body: "Bulunduğunuz şehre göre yeniden kurulmaları için Refik'i açın.",
+    },
+  },
+  nowFollow: 'Uyarılar artık {{city}} vakitlerine göre.',
+  alertOf: '{{prayer}} uyarısı',
+  switchedOn: '{{prayer}} uyarısı açıldı',
+  switchedOff: '{{prayer}} uyarısı kapatıldı',
+  on: 'Açık',
+  off: 'Kapalı',
+  offset: {
+    label: 'Uyarı zamanı',
+    onTime: 'Vaktinde',
+    short: '{{minutes}} dk',
+    before: '{{minutes}} dakika önce',
+  },
+  sound: {
+    change: 'Sesi değiştir',
+    pick: '{{prayer}} sesi',
+    play: 'Sesi dinle',
+    stop: 'Durdur',
+    done: 'Tamam',
+    failed: 'Ses çalınamadı. Tekrar deneyin.',
+    earlyAdhan: 'Bu ezan vakit girmeden okunur. Namaz ve iftar için vakti bekleyin.',
+  },
+  settings: {
+    calculation: 'Vakitlerin hesabı',
+    method: 'Hesap yöntemi',
+    automatic: "Mekke ve Medine'de Ümmü'l-Kurâ, başka yerde Diyanet",
+    asr: 'İkindi hesabı',
+    asrSchools: {
+      standard: { label: 'Asr-ı evvel', detail: "Diyanet ve Ümmü'l-Kurâ takvimlerindeki vakit" },
+      hanafi: { label: 'Asr-ı sânî (Hanefî)', detail: 'Camide okunan ezandan daha geçtir' },
+    },
+    hijri: 'Hicri tarih',
+    corrections: { '-1': 'Bir gün geri', '0': 'Düzeltme yok', '1': 'Bir gün ileri' },
+    preview: '{{city}} için bugünün vakitleri',
+    change: '{{prayer}} {{before}} yerine {{after}} olacak',
+    countdown: {
+      android: 'Sıradaki vakit kilit ekranında görünür.',
+      ios: "Kilit ekranında 8 saat görünür. Sürekli görmek için oraya Refik'in araç takımını ekleyin.",
+    },
+    saved: 'Ayarlar kaydedildi',
+  },
+  quiet: {
+    title: 'Sessiz',
+    summary: 'Camide ya da uçakta, bir süreliğine',
+    explanation: 'Uyarılar bu süre boyunca sessiz gelir. Süre dolunca ses kendiliğinden açılır.',
+    hours: { 1: '1 saat', 3: '3 saat', 8: '8 saat' },
+    until: 'Uyarılar sessiz. Saat {{time}} olunca ses açılır.',
+    end: 'Sesi şimdi aç',
+  },
+  invitation: {
+    title: 'Vakit girince haber verelim',
+    message: 'Refik kapalıyken de uyarı almanız için bildirim izni gerekir.',
+    accept: 'Uyarıları aç',
+  },
+  faults: {
+    permission: {
+      title: 'Uyarılar çalmayacak',
+      message: "Refik'in bildirim izni kapalı.",
+      fix: 'Bildirimlere izin ver',
+    },
+    notScheduled: {
+      title: 'Uyarılar kurulamadı',
+      message: 'Tekrar deneyin. Olmazsa telefonu kapatıp açın.',
+      fix: 'Yeniden kur',
+    },
+    inexact: {
+      title: 'Uyarılar gecikebilir',
+      message:
+        '“Alarmlar ve hatırlatıcılar” izni kapalıyken telefon uyarıları bir saate kadar geciktirir.',
+      fix: 'Alarm iznini aç',
+    },
+    soundOff: {
+      title: 'Uyarıların sesi kapalı',
+      message: "Telefonun bildirim ayarlarında Refik'in sesi kapatılmış.",
+      fix: 'Bildirim sesini aç',
+    },
+    doNotDisturb: {
+      title: 'Uyarılar duyulmayacak',
+      message: 'Telefonda “Rahatsız Etmeyin” açık.',
+      fix: 'Ses ayarlarını aç',
+    },
+  },
+  status: {
+    title: 'Uyarı durumu',
+    ready: 'Uyarılar hazır',
+    readyUntil: '{{city}} için {{date}} gününe kadar kurulu',
+    checking: 'Uyarılar kuruluyor',
+    allOff: 'Uyarılar kapalı',
+    allOffDetail: 'Vakit ayarlarından istediğiniz vakti açın',
+    permission: 'Bildirim izni',
+    exact: 'Alarm izni',
+    sound: 'Bildirim sesi',
+    next: 'Sıradaki uyarı',
+    city: 'Şehir',
+    until: 'Kurulu son gün',
+    phone: 'Telefon',
+    none: 'Yok',
+    hintTitle: 'Yine de çalmıyorsa',
+    hints: {
+      android:
+        "Pil tasarrufu uyarıları durdurabilir: Refik'in pil kullanımını “Kısıtlanmamış” yapın. Telefon sessizde olmasın.",
+      ios: "Telefon sessizde olmasın. Odak açıksa Refik'e izin verin. Düşük Güç Modu uyarıları durdurmaz.",
+    },
+  },
+  test: {
+    send: 'Uyarıyı dene',
+    sent: 'Deneme uyarısı {{seconds}} saniye sonra gelecek. Ekranı kilitleyebilirsiniz.',
+    failed: 'Deneme uyarısı kurulamadı. Telefonu kapatıp açın.',
+    alert: { title: 'Deneme uyarısı', body: 'Vakit uyarıları böyle gelecek.' },
+  },
+  adhan: { playing: 'Ezan okunuyor', stop: 'Ezanı durdur' },
+};

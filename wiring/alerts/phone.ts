@@ -1,5 +1,6 @@
+import { createPhoneNotifications } from '../../services/phone/notifications';
 import type { AlertsServices } from './services';
 
 export function alertsPhone(): AlertsServices {
-  return {};
+  return { notifications: createPhoneNotifications() };
 }

@@ -1,4 +1,10 @@
+import { AlertStatusScreen } from '../../screens/AlertStatusScreen';
+import { PrayerSettingsScreen } from '../../screens/PrayerSettingsScreen';
+
 export const alertsAnytimeRoutes = {};
-export const alertsOpenRoutes = {};
+export const alertsOpenRoutes = {
+  PrayerSettings: { screen: PrayerSettingsScreen, linking: 'prayer-settings' },
+  AlertStatus: { screen: AlertStatusScreen, linking: 'alert-status' },
+};
 export const alertsGuestRoutes = {};
-export { Fragment as AlertsOverlay } from 'react';
+export { AdhanBar as AlertsOverlay } from '../../components/alerts/AdhanBar';

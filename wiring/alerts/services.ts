@@ -1,1 +1,3 @@
-export type AlertsServices = object;
+import type { NotificationService } from '../../services/notifications';
+
+export type AlertsServices = { notifications: NotificationService };

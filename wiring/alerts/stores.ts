@@ -1,18 +1,14 @@
 import type { Stop } from '../../services/liveValue';
+import { startAdhanOnTap } from '../../stores/adhanStore';
+import { openAlertStores } from '../../stores/alertStores';
+import { startAlertUpkeep } from '../../stores/alertUpkeep';
 import type { BaseDeps } from '../../stores/baseStores';
 import type { Stores } from '../../stores/stores';
-import type { AccessStores } from '../access/stores';
-import type { OnlineStores } from '../online/stores';
-import type { BuildStores } from '../build/stores';
 
-export async function openAlertsStores(
-  _deps: BaseDeps & AccessStores & OnlineStores & BuildStores,
-) {
-  return {};
-}
+export const openAlertsStores = openAlertStores;
 
 export type AlertsStores = Awaited<ReturnType<typeof openAlertsStores>>;
 
-export function alertsStarts(_deps: BaseDeps & Stores): Stop[] {
-  return [];
+export function alertsStarts(deps: BaseDeps & Stores): Stop[] {
+  return [startAlertUpkeep(deps), startAdhanOnTap(deps)];
 }

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useAlertFixes } from '../../hooks/useAlertFixes';
+import type { AlertFault } from '../../utils/alerts/faults';
+import { Banner } from '../ui/Banner';
+import type { IconName } from '../ui/Icon';
+
+const ICONS: Record<AlertFault, IconName> = {
+  permission: 'bell-off',
+  notScheduled: 'bell-alert',
+  inexact: 'clock-alert',
+  soundOff: 'volume-off',
+  doNotDisturb: 'minus-circle',
+};
+
+type FaultBannerProps = { fault: AlertFault };
+
+export function FaultBanner({ fault }: FaultBannerProps) {
+  const { t } = useTranslation();
+  const { fix } = useAlertFixes();
+  const words = t(`alerts.faults.${fault}`, { returnObjects: true });
+
+  return (
+    <Banner
+      tone="fault"
+      icon={ICONS[fault]}
+      title={words.title}
+      message={words.message}
+      actions={[{ label: words.fix, onPress: () => fix(fault) }]}
+    />
+  );
+}
