@@ -3,7 +3,7 @@ import type { Adhan, Asset, Media, Photo } from './media';
 /** The index that `npm run media` writes beside the files that it has made. */
 export const MADE_INDEX = 'index.json';
 
-type MadeIndex = {
+export type MadeIndex = {
   adhans: Omit<Adhan, 'alertFile' | 'recording'>[];
   photos: Omit<Photo, 'image'>[];
 };
