@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { followLink, openPageWorld } from './page';
+import { HeadsUp } from './panel/HeadsUp';
 import { Panel } from './panel/Panel';
 import { createPreviewServices } from './previewServices';
 import './preview.css';
@@ -14,6 +15,11 @@ Object.assign(window, { preview: { world, services, followLink } });
 
 // The page's body is the phone's frame, so that sheets stay inside it. The panel stands beside it.
 const aside = document.documentElement.appendChild(document.createElement('aside'));
-createRoot(aside).render(<Panel world={world} services={services} />);
+createRoot(aside).render(
+  <>
+    <Panel world={world} services={services} />
+    <HeadsUp services={services} />
+  </>,
+);
 
 registerRootComponent(() => <App services={services} />);

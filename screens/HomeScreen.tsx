@@ -1,3 +1,4 @@
+import { AlertsBanner } from '../components/alerts/AlertsBanner';
 import { FeatureTiles } from '../components/features/FeatureTiles';
 import { ArefeCard } from '../components/guide/ArefeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
@@ -12,6 +13,7 @@ export function HomeScreen() {
     <Screen scene={<HomeHeader />}>
       <NextPrayerHero />
       <PlaceBanner tone="fault" />
+      <AlertsBanner />
       <ArefeCard />
       <TodayCard />
       <CityClockBanner />

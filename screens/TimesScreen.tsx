@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QuietRow } from '../components/alerts/QuietRow';
 import { CityClockBanner } from '../components/place/CityClockBanner';
 import { PlaceBanner } from '../components/place/PlaceBanner';
 import { DayCard } from '../components/times/DayCard';
@@ -9,6 +10,7 @@ import { TimesTable } from '../components/times/TimesTable';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Row } from '../components/ui/Row';
+import { RowGroup } from '../components/ui/RowGroup';
 import { Screen } from '../components/ui/Screen';
 import { Segmented } from '../components/ui/Segmented';
 import { usePlaceName, usePrayerTimes } from '../hooks/usePrayerTimes';
@@ -46,14 +48,15 @@ export function TimesScreen() {
       </Card>
       {span === 'day' ? <DayCard day={day} /> : <TimesTable days={days} />}
       <CityClockBanner />
-      <Card>
+      <RowGroup>
+        <QuietRow />
         <Row
           icon="bell-cog-outline"
           title={t('times.settings')}
           subtitle={t('times.settingsSummary')}
-          onPress={() => navigation.navigate('PrayerSettings' as never)}
+          onPress={() => navigation.navigate('PrayerSettings')}
         />
-      </Card>
+      </RowGroup>
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export function HomeHeader() {
       <IconButton
         icon="bell-ring-outline"
         label={t('times.settings')}
-        onPress={() => navigation.navigate('PrayerSettings' as never)}
+        onPress={() => navigation.navigate('PrayerSettings')}
       />
     </View>
   );

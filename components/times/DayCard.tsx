@@ -7,6 +7,7 @@ import { useLargeText, usePalette } from '../../hooks/useTheme';
 import { eventsFrom } from '../../utils/prayer/events';
 import type { CalendarDay } from '../../utils/time/calendarDay';
 import { formatClock } from '../../utils/time/format';
+import { AlertBell } from '../alerts/AlertBell';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -36,6 +37,7 @@ export function DayCard({ day }: DayCardProps) {
                 {formatClock(at, zone)}
               </Text>
             </View>
+            <AlertBell prayer={prayer} />
           </View>
         );
       })}

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { PreviewServices } from '../previewServices';
 import type { World } from '../world';
+import { AlertsSection } from './AlertsSection';
 import { ClockSection } from './ClockSection';
 import { Choice, Slider, Toggle } from './controls';
 import { PlaceSection } from './PlaceSection';
@@ -21,6 +22,7 @@ export function Panel({ world, services }: PanelProps) {
     <>
       <PlaceSection world={world} />
       <ClockSection world={world} clock={services.clock} />
+      <AlertsSection world={world} services={services} />
       <details open>
         <summary>Phone</summary>
         <Toggle world={world} label="Online" knob="online" />
