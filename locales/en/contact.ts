@@ -2,7 +2,6 @@ import type { contact as turkish } from '../tr/contact';
 
 export const contact: typeof turkish = {
   yourOperator: 'Your operator',
-  promise: 'One tap away throughout your journey.',
   whatsapp: 'WhatsApp',
   call: 'Call',
   email: 'E-mail',

@@ -1,6 +1,5 @@
 export const contact = {
   yourOperator: 'Acenteniz',
-  promise: 'Yolculuk boyunca bir dokunuş uzağınızda.',
   whatsapp: 'WhatsApp',
   call: 'Ara',
   email: 'E-posta',

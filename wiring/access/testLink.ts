@@ -1,2 +1,1 @@
-/** The link path that enters the test code, such as `guest/<digits>`. Empty until there is a gate. */
-export const TEST_CODE_PATH: string = '';
+export { TEST_CODE_PATH } from '../../dev/testCode';

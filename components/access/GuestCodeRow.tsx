@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCodeLabel } from '../../hooks/useCodeLabel';
+import { Row } from '../ui/Row';
+
+export function GuestCodeRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row
+      icon="key-variant"
+      title={t('access.title')}
+      subtitle={useCodeLabel()}
+      onPress={() => navigation.navigate('GuestCode')}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { CodeForm } from '../components/access/CodeForm';
+import { Wordmark } from '../components/app/Wordmark';
+import { Card } from '../components/ui/Card';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import type { CodeEntryOptions } from '../hooks/useCodeEntry';
+import { useFormAtTop } from '../hooks/useFormAtTop';
+import { useServices } from '../hooks/useServices';
+
+export function GateScreen(options: CodeEntryOptions) {
+  const { t } = useTranslation();
+  const { operator } = useServices();
+  const { typing, scrollRef } = useFormAtTop();
+
+  return (
+    <Screen scene={!typing && <Wordmark />} scrollRef={scrollRef}>
+      <Card>
+        {!typing && (
+          <>
+            <Text role="heading" variant="title">
+              {t('access.gate.title')}
+            </Text>
+            <Text>{t('access.gate.message', { operator: operator.name })}</Text>
+          </>
+        )}
+        <CodeForm {...options} />
+      </Card>
+    </Screen>
+  );
+}
