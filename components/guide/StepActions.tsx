@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { ROUNDS } from '../../constants/rites';
+import { useProgress } from '../../hooks/useGuide';
+import { useConfirm } from '../../hooks/useOverlays';
+import { useStores } from '../../hooks/useStores';
+import { useTurnToStep } from '../../hooks/useTurnToStep';
+import {
+  canSkip,
+  isOver,
+  progressOf,
+  statusOf,
+  stepAfter,
+  stepAfterSkipping,
+} from '../../utils/guide/progress';
+import type { Step } from '../../utils/guide/steps';
+import { Button } from '../ui/Button';
+import { SideBySide } from '../ui/SideBySide';
+
+type StepActionsProps = { steps: Step[]; step: Step };
+
+export function StepActions({ steps, step }: StepActionsProps) {
+  const { t } = useTranslation();
+  const { guide } = useStores();
+  const confirm = useConfirm();
+  const turnTo = useTurnToStep();
+  const status = useProgress((progress) => statusOf(progress, step));
+  const next = useProgress((progress) => stepAfter(progress, steps, step));
+
+  async function markDone() {
+    const { rounds } = progressOf(guide.getState().progress, step.key);
+    const short = step.counter !== undefined && rounds < ROUNDS;
+    if (short && !(await confirm(t('guide.askDone', { returnObjects: true, rounds })))) return;
+    guide.markDone(step.key, true);
+    turnTo(next);
+  }
+
+  if (isOver(status)) {
+    return (
+      <SideBySide>
+        {status === 'done' && (
+          <Button
+            kind="outline"
+            label={t('guide.step.unmark')}
+            onPress={() => guide.markDone(step.key, false)}
+          />
+        )}
+        <Button
+          label={next ? t('guide.step.next') : t('guide.step.toList')}
+          onPress={() => turnTo(next)}
+        />
+      </SideBySide>
+    );
+  }
+
+  const skippable = status === 'waiting' && canSkip(step);
+  return (
+    <SideBySide>
+      {skippable && (
+        <Button
+          kind="outline"
+          label={t('guide.step.skip')}
+          onPress={() => turnTo(stepAfterSkipping(steps, step))}
+        />
+      )}
+      <Button
+        icon={skippable ? undefined : 'check'}
+        label={t('guide.step.markDone')}
+        onPress={() => void markDone()}
+      />
+    </SideBySide>
+  );
+}
