@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type Feature, FEATURES } from '../constants/features';
+import { useIsGuest } from './useIsGuest';
 
 export function useFeature(feature: Feature) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const locked = Boolean(false);
+  const locked = !useIsGuest() && feature !== 'Contact';
   return {
     ...FEATURES[feature],
     ...t(`features.${feature}`, { returnObjects: true }),

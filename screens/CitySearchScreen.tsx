@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CityResults } from '../components/place/CityResults';
@@ -6,6 +6,7 @@ import { CityShortcuts } from '../components/place/CityShortcuts';
 import { Banner } from '../components/ui/Banner';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
+import { useLeave } from '../hooks/useLeave';
 import { useWrite } from '../hooks/useOverlays';
 import { useStores } from '../hooks/useStores';
 import type { City } from '../utils/cities/city';
@@ -14,16 +15,12 @@ type CitySearchScreenProps = StaticScreenProps<{ after: 'refused' | 'noFix' } | 
 
 export function CitySearchScreen({ route }: CitySearchScreenProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const { place } = useStores();
   const write = useWrite();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const reason = route.params?.after;
-
-  const leave = useCallback(() => {
-    if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
 
   const choose = useCallback(
     (city: City) => {

@@ -1,3 +1,4 @@
+import { GuestCard } from '../components/access/GuestCard';
 import { AlertsBanner } from '../components/alerts/AlertsBanner';
 import { FeatureTiles } from '../components/features/FeatureTiles';
 import { ArefeCard } from '../components/guide/ArefeCard';
@@ -18,6 +19,7 @@ export function HomeScreen() {
       <TodayCard />
       <CityClockBanner />
       <PlaceBanner tone="notice" />
+      <GuestCard />
       <FeatureTiles />
     </Screen>
   );

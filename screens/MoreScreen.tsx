@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { GuestCodeRow } from '../components/access/GuestCodeRow';
 import { FeatureRow } from '../components/features/FeatureRow';
 import { Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
@@ -20,6 +21,7 @@ export function MoreScreen() {
       </RowGroup>
       <RowGroup title={t('home.agencyAndApp')}>
         <FeatureRow feature="Contact" />
+        <GuestCodeRow />
         <Row
           icon="cog"
           title={t('settings.title')}

@@ -5,6 +5,8 @@ import type { World } from '../world';
 import { AlertsSection } from './AlertsSection';
 import { ClockSection } from './ClockSection';
 import { Choice, Slider, Toggle } from './controls';
+import { CountdownSection } from './CountdownSection';
+import { GuestSection } from './GuestSection';
 import { PlaceSection } from './PlaceSection';
 
 /** The same width as in preview.css. Below it the app fills the window. */
@@ -20,9 +22,11 @@ export function Panel({ world, services }: PanelProps) {
 
   return (
     <>
+      <GuestSection />
       <PlaceSection world={world} />
       <ClockSection world={world} clock={services.clock} />
       <AlertsSection world={world} services={services} />
+      <CountdownSection clock={services.clock} countdown={services.countdown} />
       <details open>
         <summary>Phone</summary>
         <Toggle world={world} label="Online" knob="online" />

@@ -3,8 +3,15 @@ import { addEventListener, getInitialURL, openSettings, openURL } from 'expo-lin
 import { Share } from 'react-native';
 import type { Links } from '../links';
 
+let launchUrlTaken = false;
+
 export const phoneLinks: Links = {
-  launchUrl: getInitialURL,
+  // The system repeats it all through a run, which would enter an erased guest code again.
+  async launchUrl() {
+    if (launchUrlTaken) return null;
+    launchUrlTaken = true;
+    return getInitialURL();
+  },
   onIncoming(listener) {
     const subscription = addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

@@ -1,7 +1,11 @@
 import { openURL } from 'expo-linking';
 import { phoneLinks } from '../../../services/phone/links';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: async () => false }));
+jest.mock('expo-linking', () => ({
+  getInitialURL: async () => 'refik://notes',
+  openURL: jest.fn(),
+  canOpenURL: async () => false,
+}));
 
 test('a link is opened even though canOpenURL says no', async () => {
   openURL.mockResolvedValue(true);
@@ -11,4 +15,11 @@ test('a link is opened even though canOpenURL says no', async () => {
 test('a link that no app takes is reported and does not throw', async () => {
   openURL.mockRejectedValue(new Error('No Activity found'));
   expect(await phoneLinks.open('tel:911')).toBe(false);
+});
+
+test('the link that started the app is handed over only once', async () => {
+  expect([await phoneLinks.launchUrl(), await phoneLinks.launchUrl()]).toEqual([
+    'refik://notes',
+    null,
+  ]);
 });
