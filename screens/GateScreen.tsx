@@ -7,14 +7,16 @@ import { Text } from '../components/ui/Text';
 import type { CodeEntryOptions } from '../hooks/useCodeEntry';
 import { useFormAtTop } from '../hooks/useFormAtTop';
 import { useServices } from '../hooks/useServices';
+import { useLargeText } from '../hooks/useTheme';
 
 export function GateScreen(options: CodeEntryOptions) {
   const { t } = useTranslation();
   const { operator } = useServices();
   const { typing, scrollRef } = useFormAtTop();
+  const largeText = useLargeText();
 
   return (
-    <Screen scene={!typing && <Wordmark />} scrollRef={scrollRef}>
+    <Screen scene={!typing && !largeText && <Wordmark />} scrollRef={scrollRef}>
       <Card>
         {!typing && (
           <>

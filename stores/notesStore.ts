@@ -7,7 +7,7 @@ import { splitIntoNotes } from '../utils/notes/limits';
 import { blankNote, isEmptyNote, type Note, type NoteText } from '../utils/notes/note';
 import type { StoreDeps } from './storeDeps';
 
-export type NotesState = {
+type NotesState = {
   loading: 'pending' | 'done' | 'failed';
   /** Each note as it was last typed, whether or not the disk has caught up. */
   byId: ReadonlyMap<string, Note>;
@@ -110,6 +110,8 @@ export function createNotesStore({ services, database }: StoreDeps) {
     startSaving,
   };
 }
+
+export type NotesStore = ReturnType<typeof createNotesStore>;
 
 export function hasFailedWrite({ unsaved }: NotesState): boolean {
   return [...unsaved.values()].includes('failed');

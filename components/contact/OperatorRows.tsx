@@ -1,32 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
-import { whatsAppLink } from '../../utils/contact/contactLinks';
+import { dialLink, mailLink, whatsAppLink } from '../../utils/contact/contactLinks';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
-import { CallRow } from './CallRow';
+
+const CHANNELS = [
+  { field: 'whatsapp', icon: 'whatsapp', linkTo: whatsAppLink },
+  { field: 'phone', icon: 'phone', linkTo: dialLink },
+  { field: 'email', icon: 'email', linkTo: mailLink },
+  { field: 'dutyPhone', icon: 'phone-clock', linkTo: dialLink },
+] as const;
 
 export function OperatorRows() {
   const { t } = useTranslation();
-  const { whatsapp, phone, email, dutyPhone } = useServices().operator;
+  const { operator } = useServices();
   const openLink = useOpenLink();
 
   return (
     <RowGroup>
-      <Row
-        icon="whatsapp"
-        title={t('contact.whatsapp')}
-        subtitle={whatsapp}
-        onPress={() => void openLink(whatsAppLink(whatsapp), whatsapp)}
-      />
-      <CallRow icon="deskphone" name={t('contact.call')} number={phone} />
-      <Row
-        icon="email"
-        title={t('contact.email')}
-        subtitle={email}
-        onPress={() => void openLink(`mailto:${email}`, email)}
-      />
-      {!!dutyPhone && <CallRow icon="account-tie" name={t('contact.duty')} number={dutyPhone} />}
+      {CHANNELS.map(({ field, icon, linkTo }) => {
+        const address = operator[field];
+        if (!address) return null;
+        return (
+          <Row
+            key={field}
+            icon={icon}
+            title={t(`contact.${field}`)}
+            subtitle={address}
+            onPress={() => void openLink(linkTo(address), address)}
+          />
+        );
+      })}
     </RowGroup>
   );
 }

@@ -3,9 +3,9 @@ import type { contact as turkish } from '../tr/contact';
 export const contact: typeof turkish = {
   yourOperator: 'Your operator',
   whatsapp: 'WhatsApp',
-  call: 'Call',
+  phone: 'Call',
   email: 'E-mail',
-  duty: 'Duty line in Saudi Arabia',
+  dutyPhone: 'Duty line in Saudi Arabia',
   emergencyTitle: 'Emergency numbers in Saudi Arabia',
   helpTitle: 'Help lines',
   numbers: {

@@ -1,9 +1,9 @@
 export const contact = {
   yourOperator: 'Acenteniz',
   whatsapp: 'WhatsApp',
-  call: 'Ara',
+  phone: 'Ara',
   email: 'E-posta',
-  duty: 'Suudi Arabistan nöbetçi hattı',
+  dutyPhone: 'Suudi Arabistan nöbetçi hattı',
   emergencyTitle: 'Suudi Arabistan acil numaraları',
   helpTitle: 'Danışma hatları',
   numbers: {

@@ -9,3 +9,7 @@ export function whatsAppLink(number: string, message?: string): string {
   const chat = `https://wa.me/${number.replace(/\D/g, '')}`;
   return message ? `${chat}?text=${encodeURIComponent(message)}` : chat;
 }
+
+export function mailLink(address: string): string {
+  return `mailto:${address}`;
+}

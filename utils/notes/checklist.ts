@@ -32,3 +32,10 @@ export function changeItem(body: string, index: number, change: Partial<Checklis
 export function removeItem(body: string, index: number): string {
   return writeItems(readItems(body).filter((_, at) => at !== index));
 }
+
+/** Makes a blank item to type in after this one, unless this one is blank itself. */
+export function itemAfter(body: string, index: number): { body: string; index: number } {
+  const text = readItems(body)[index]?.text ?? '';
+  if (text.trim() === '') return { body, index };
+  return { body: changeItem(body, index, { text: `${text}\n` }), index: index + 1 };
+}

@@ -1,6 +1,8 @@
 import { ContactScreen } from '../../screens/ContactScreen';
 import { GuestCodeScreen } from '../../screens/GuestCodeScreen';
 import { InvitationScreen } from '../../screens/InvitationScreen';
+import { NoteScreen } from '../../screens/NoteScreen';
+import { NotesScreen } from '../../screens/NotesScreen';
 
 export const accessAnytimeRoutes = {
   Contact: { screen: ContactScreen, linking: 'contact' },
@@ -8,5 +10,8 @@ export const accessAnytimeRoutes = {
   Invitation: { screen: InvitationScreen, linking: 'guest/:code' },
 };
 export const accessOpenRoutes = {};
-export const accessGuestRoutes = {};
+export const accessGuestRoutes = {
+  Notes: { screen: NotesScreen, linking: 'notes' },
+  Note: { screen: NoteScreen, linking: 'notes/:id' },
+};
 export { GuestGate } from '../../navigation/GuestGate';

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { useChecklist } from '../../hooks/useChecklist';
+import { useKeepInView } from '../../hooks/useKeepInView';
+import type { NoteDraft } from '../../stores/noteDraft';
+import { readItems } from '../../utils/notes/checklist';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ChecklistRow } from './ChecklistRow';
+
+type ChecklistProps = { draft: NoteDraft; body: string };
+
+export function Checklist({ draft, body }: ChecklistProps) {
+  const { t } = useTranslation();
+  const { actions, focus } = useChecklist(draft);
+  const { scrollRef, scrollProps, viewHeight, keepInView } = useKeepInView();
+  const items = readItems(body);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    >
+      {items.map((item, index) => (
+        <ChecklistRow
+          key={index}
+          index={index}
+          actions={actions}
+          focusRequest={focus?.index === index ? focus : null}
+          maxHeight={viewHeight}
+          keepInView={keepInView}
+          {...item}
+        />
+      ))}
+      <Touchable
+        label={t('notes.addItem')}
+        onPress={() => actions.addAfter(items.length - 1)}
+        style={styles.add}
+      >
+        <Icon name="plus" ink="primary" />
+        <Text variant="strong" ink="primary">
+          {t('notes.addItem')}
+        </Text>
+      </Touchable>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { padding: SPACE.xs },
+  add: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, paddingLeft: SPACE.md },
+});
