@@ -18,9 +18,9 @@ export function FaultPicture({ fault }: FaultPictureProps) {
         <G fill="none" stroke={gold} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
           {fault === 'uncalibrated' && (
             <>
-              <Path d="M42 42C30 20 7 24 7 42s23 22 35 0s35-18 35 0s-23 22-35 0z" />
-              <Path d="M23 22l-6 5.5l6.5 4.5M61 22l6 5.5l-6.5 4.5" />
-              <Phone x={42} y={42} lean={24} />
+              <Path d="M42 48C26 26 7 32 7 48s19 22 35 0s35-16 35 0s-19 22-35 0z" />
+              <Path d="M25 29l-6 4.5l6 4.5M64 58l-6 4.5l6 4.5" />
+              <Phone x={65} y={28} lean={24} />
             </>
           )}
           {fault === 'metal' && (

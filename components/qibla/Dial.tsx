@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { usePalette } from '../../hooks/useTheme';
-import type { CompassStatus } from '../../utils/compass/status';
+import { useLargeText, usePalette } from '../../hooks/useTheme';
+import { type CompassStatus, isFault } from '../../utils/compass/status';
 import { formatBearing } from '../../utils/geo/formatBearing';
 import { CardinalLetters } from './CardinalLetters';
 import { DialFace } from './DialFace';
@@ -28,13 +28,14 @@ type DialProps = {
 export const Dial = memo(function Dial({ bearing, heading, status, aligned }: DialProps) {
   const { t } = useTranslation();
   const { text } = usePalette();
+  const largeText = useLargeText();
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-heading.get()}deg` }] }));
   const still = status === 'absent';
   const reliable = status === 'reliable';
   const label = t(`qibla.dial.${still ? 'still' : 'live'}`, { bearing: formatBearing(bearing) });
 
   return (
-    <DialFace label={label} aligned={aligned}>
+    <DialFace label={label} aligned={aligned} small={largeText && (still || isFault(status))}>
       <Animated.View testID="dial-rose" style={[StyleSheet.absoluteFill, turned]}>
         <Rose aligned={aligned} />
         <CardinalLetters kaabaAt={bearing} heading={heading} aligned={aligned} />

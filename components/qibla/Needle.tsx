@@ -10,7 +10,7 @@ const TAIL = 'M0 46L13 0h-26z';
 type NeedleProps = { bearing: number; aligned: boolean; doubtful: boolean };
 
 export function Needle({ bearing, aligned, doubtful }: NeedleProps) {
-  const { text, secondary, onPrimary } = usePalette();
+  const { text, secondary, gold, onPrimary } = usePalette();
   return (
     <Svg {...DIAL_CANVAS} testID="dial-needle" style={StyleSheet.absoluteFill}>
       <G transform={`rotate(${bearing})`}>
@@ -18,7 +18,7 @@ export function Needle({ bearing, aligned, doubtful }: NeedleProps) {
         {doubtful ? (
           <Path d={POINT} fill="none" stroke={secondary} strokeWidth={2} strokeDasharray="5 4" />
         ) : (
-          <Path d={POINT} fill={aligned ? onPrimary : KAABA_COLORS.gold} />
+          <Path d={POINT} fill={aligned ? onPrimary : KAABA_COLORS.gold} stroke={aligned ? onPrimary : gold} strokeLinejoin="round" />
         )}
       </G>
       <Circle r={8} fill={aligned ? KAABA_COLORS.gold : text} />

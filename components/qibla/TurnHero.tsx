@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useLargeText } from '../../hooks/useTheme';
 import type { Turn } from '../../utils/compass/turn';
 import { Hero } from '../ui/Hero';
 import { Icon } from '../ui/Icon';
@@ -12,10 +13,13 @@ type TurnHeroProps = { turn: Turn | null };
 
 export function TurnHero({ turn }: TurnHeroProps) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
+  const icon = turn ? ICONS[turn.way] : 'compass-outline';
+
   return (
     <Hero style={styles.hero}>
-      <Icon name={turn ? ICONS[turn.way] : 'compass-outline'} size="lg" ink="goldOnGradient" />
-      <Text variant={turn ? 'title' : 'cardTitle'} ink="onGradient" style={styles.words}>
+      {!largeText && <Icon name={icon} size="lg" ink="goldOnGradient" />}
+      <Text variant={turn ? 'title' : 'cardTitle'} ink="onGradient" align="center" style={styles.words}>
         {turn ? t(`qibla.turn.${turn.way}`, turn) : t('qibla.waiting')}
       </Text>
     </Hero>

@@ -18,7 +18,7 @@ export const qibla: typeof turkish = {
   distance: 'To the Kaaba',
   sunTime: 'Qibla time',
   noSunTime: 'None',
-  sunHint: 'Face the sun at the qibla time today and you face the qibla.',
+  sunHint: 'At the qibla time, just face the sun.',
   noSunHint: "The sun does not pass the qibla's direction here today.",
   unreliable: 'The compass is unreliable',
   faults: {
@@ -41,7 +41,7 @@ export const qibla: typeof turkish = {
   },
   beside: {
     title: 'You are beside the Kaaba',
-    message: 'If you can see the Kaaba, face it. If not, follow the rows.',
+    message: 'If you can see the Kaaba, face it. If you cannot, follow the prayer rows.',
     distance: 'About {{distance}} to the Kaaba',
   },
   allowLocation: 'Allow location',

@@ -16,7 +16,7 @@ export const qibla = {
   distance: "Kâbe'ye",
   sunTime: 'Kıble saati',
   noSunTime: 'Yok',
-  sunHint: 'Bugün kıble saatinde güneşe dönerseniz kıbleye dönmüş olursunuz.',
+  sunHint: 'Kıble saatinde güneşe dönen, kıbleye döner.',
   noSunHint: 'Bugün burada güneş kıble yönünden geçmiyor.',
   unreliable: 'Pusula şu an güvenilir değil',
   faults: {
