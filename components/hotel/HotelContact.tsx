@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { dialLink } from '../../utils/contact/contactLinks';
+import type { Hotel } from '../../utils/hotel/hotel';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { DriverCardRow } from './DriverCardRow';
+
+type HotelContactProps = { hotel: Hotel };
+
+export function HotelContact({ hotel: { addressText, phone } }: HotelContactProps) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  return (
+    <RowGroup>
+      <DriverCardRow />
+      {!!phone && (
+        <Row
+          icon="phone"
+          title={t('hotel.call')}
+          subtitle={phone}
+          onPress={() => void openLink(dialLink(phone), phone)}
+        />
+      )}
+      {!!addressText && <Row icon="map-marker" title={t('hotel.address')} subtitle={addressText} />}
+    </RowGroup>
+  );
+}

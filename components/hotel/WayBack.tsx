@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useLivePosition } from '../../hooks/useLivePosition';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useServices } from '../../hooks/useServices';
+import { useWalkingRoute } from '../../hooks/useWalkingRoute';
+import type { Hotel } from '../../utils/hotel/hotel';
+import { hasArrived } from '../../utils/hotel/wayBack';
+import { directionsLink } from '../../utils/geo/directionsLink';
+import { EmptyState } from '../ui/EmptyState';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { Text } from '../ui/Text';
+import { DriverCardRow } from './DriverCardRow';
+import { Guidance } from './Guidance';
+import { HotelHero } from './HotelHero';
+import { NoFix } from './NoFix';
+
+type WayBackProps = { hotel: Hotel };
+
+export function WayBack({ hotel }: WayBackProps) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const openLink = useOpenLink();
+  const position = useLivePosition();
+  const { fix } = position;
+  const walking = useWalkingRoute(fix, hotel);
+  const arrived = fix !== null && hasArrived(fix, hotel);
+  useKeepAwake();
+
+  return (
+    <>
+      {!fix && <NoFix position={position} />}
+      {fix && !arrived && <Guidance hotel={hotel} fix={fix} walking={walking} />}
+      {arrived && (
+        <>
+          <EmptyState title={t('hotel.arrived.title')} message={t('hotel.arrived.message')} />
+          <HotelHero hotel={hotel} />
+        </>
+      )}
+      <RowGroup>
+        <DriverCardRow />
+        <Row
+          icon="directions"
+          title={t('hotel.way.openMaps')}
+          onPress={() => void openLink(directionsLink(hotel, device.system))}
+        />
+        {walking.route && (
+          <Text variant="secondary" ink="secondary" align="center">
+            {t('hotel.mapDataCredit')}
+          </Text>
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { DriverLine } from '../components/hotel/DriverLine';
+import { NoHotel } from '../components/hotel/NoHotel';
+import { ArabicText } from '../components/ui/ArabicText';
+import { Hero } from '../components/ui/Hero';
+import { RowGroup } from '../components/ui/RowGroup';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { useHotel } from '../hooks/useHotel';
+import { useKeepAwake } from '../hooks/useKeepAwake';
+import { useServices } from '../hooks/useServices';
+
+const PLEASE_TAKE_ME = 'من فضلك، أوصلني إلى هذا الفندق';
+
+/** It is shown to strangers, so it leaves the room number out. */
+export function DriverCardScreen() {
+  const { t } = useTranslation();
+  const { operator } = useServices();
+  const hotel = useHotel();
+  useKeepAwake();
+  if (!hotel) return <NoHotel />;
+
+  return (
+    <Screen title={t('hotel.driver.title')}>
+      <Hero>
+        <ArabicText ink="onGradient" align="center" zoom={1.45}>
+          {PLEASE_TAKE_ME}
+        </ArabicText>
+        <Text variant="secondary" ink="goldOnGradient" align="center">
+          {t('hotel.driver.plea')}
+        </Text>
+      </Hero>
+      <RowGroup>
+        <Text variant="title" zoom={1.15} align="center">
+          {hotel.name}
+        </Text>
+        {!!hotel.addressText && <DriverLine kind="address" value={hotel.addressText} />}
+        {!!hotel.phone && <DriverLine kind="phone" value={hotel.phone} />}
+        <DriverLine kind="duty" value={operator.dutyPhone ?? operator.phone} />
+        {!!hotel.nearestGate && <DriverLine kind="gate" value={hotel.nearestGate} />}
+        <DriverLine kind="position" value={`${hotel.lat.toFixed(5)}, ${hotel.lon.toFixed(5)}`} />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapCard } from '../components/map/MapCard';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Chips } from '../components/ui/Chips';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { KAABA, PROPHETS_MOSQUE } from '../constants/holySites';
+import { useChooseHotelSpot } from '../hooks/useChooseHotelSpot';
+import { useLastPosition } from '../hooks/useLastPosition';
+import { useMapAvailable } from '../hooks/useMapAvailable';
+import type { Coordinates } from '../utils/geo/coordinates';
+import { spotIn } from '../utils/hotel/spot';
+
+type HotelPinScreenProps = StaticScreenProps<Coordinates | undefined>;
+
+export function HotelPinScreen({ route }: HotelPinScreenProps) {
+  const { t } = useTranslation();
+  const hasMap = useMapAvailable();
+  const lastPosition = useLastPosition();
+  const choose = useChooseHotelSpot();
+  const [pin, setPin] = useState<Coordinates | undefined>(() => spotIn(route.params));
+  const [view, setView] = useState({ centre: pin ?? lastPosition, jumps: 0 });
+  const jumpTo = (centre: Coordinates) => setView({ centre, jumps: view.jumps + 1 });
+
+  return (
+    <Screen
+      title={t('hotel.pin.title')}
+      footer={
+        <Button
+          icon="check"
+          label={t('hotel.itIsHere')}
+          disabled={!pin}
+          onPress={() => pin && choose(pin)}
+        />
+      }
+    >
+      {hasMap ? (
+        <Card>
+          <Text>{t('hotel.pin.hint')}</Text>
+          <Chips
+            chips={[
+              { label: t('hotel.pin.mecca'), icon: 'cube', onPress: () => jumpTo(KAABA) },
+              {
+                label: t('hotel.pin.medina'),
+                icon: 'mosque',
+                onPress: () => jumpTo(PROPHETS_MOSQUE),
+              },
+            ]}
+          />
+        </Card>
+      ) : (
+        <EmptyState title={t('hotel.pin.noMap.title')} message={t('hotel.pin.noMap.message')} />
+      )}
+      <MapCard
+        key={view.jumps}
+        label={t('hotel.pin.map')}
+        around={[view.centre]}
+        pin={pin}
+        onPick={setPin}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import * as z from 'zod/mini';
+import type { Coordinates } from '../geo/coordinates';
+import { toWesternDigits } from '../text/digits';
+import type { Instant } from '../time/zone';
+
+export const HOTEL_FIELDS = ['name', 'room', 'nearestGate', 'addressText', 'phone'] as const;
+
+export type HotelField = (typeof HOTEL_FIELDS)[number];
+
+/** Only the name is needed. What was left out is empty. */
+export type HotelDetails = Record<HotelField, string>;
+
+export type Hotel = HotelDetails & Coordinates & { savedAt: Instant };
+
+export const NO_DETAILS: HotelDetails = {
+  name: '',
+  room: '',
+  nearestGate: '',
+  addressText: '',
+  phone: '',
+};
+
+export const HOTEL_LIMITS = { name: 80, room: 20, nearestGate: 80, addressText: 300, phone: 30 };
+
+const PROBLEMS = ['missing', 'tooLong', 'notAPhone'] as const;
+
+export type HotelProblems = Partial<Record<HotelField, (typeof PROBLEMS)[number]>>;
+
+/** A number copied from a chat or an Arabic page comes wrapped in these unseen marks. */
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const PHONE_OR_NOTHING = /^(\(?\+?([\s()./\u2010-\u2015-]*\d){7,17})?$/;
+
+function textFor(field: HotelField) {
+  return z.string().check(z.trim(), z.maxLength(HOTEL_LIMITS[field], 'tooLong'));
+}
+
+const detailsSchema = z.object({
+  name: textFor('name').check(z.minLength(1, 'missing')),
+  room: textFor('room'),
+  nearestGate: textFor('nearestGate'),
+  addressText: textFor('addressText'),
+  phone: textFor('phone').check(
+    z.overwrite((phone) => toWesternDigits(phone).replace(DIRECTION_MARKS, '').trim()),
+    z.regex(PHONE_OR_NOTHING, 'notAPhone'),
+  ),
+});
+
+/** The details as they are saved, or null with what is wrong in each field. */
+export function checkDetails(typed: HotelDetails): {
+  details: HotelDetails | null;
+  problems: HotelProblems;
+} {
+  const { data, error } = detailsSchema.safeParse(typed);
+  const problems: HotelProblems = {};
+  for (const field of HOTEL_FIELDS) {
+    const message = error?.issues.find(({ path }) => path[0] === field)?.message;
+    problems[field] = PROBLEMS.find((problem) => problem === message);
+  }
+  return { details: data ?? null, problems };
+}
