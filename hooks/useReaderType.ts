@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { LARGE_TEXT_SCALE, TYPE } from '../constants/typography';
 import { useStores } from './useStores';
@@ -7,6 +8,7 @@ import { useTextScale } from './useTheme';
 export function useReaderType() {
   const { sizePercent, showsMeaning } = useStore(useStores().readerSettings);
   const phoneScale = Math.min(useTextScale(), TYPE.body.maxScale);
+  const { width } = useWindowDimensions();
   const arabicZoom = sizePercent / 100;
   // Any larger, and a long Turkish word would not fit on a line.
   const meaningZoom = Math.min(arabicZoom, TYPE.body.maxScale / phoneScale);
@@ -17,6 +19,6 @@ export function useReaderType() {
     showsMeaning,
     stacked: Math.max(meaningZoom, 1) * phoneScale >= LARGE_TEXT_SCALE,
     /** Changes whenever every verse's height does. */
-    layoutKey: [sizePercent, showsMeaning, phoneScale].join(),
+    layoutKey: [sizePercent, showsMeaning, phoneScale, width].join(),
   };
 }

@@ -26,6 +26,12 @@ function verseAtTop(list: FlashListRef<ReaderVerse>, offset: number): number {
   return left < LAST_LINE && list.getLayout(index + 1) ? index + 2 : index + 1;
 }
 
+function isWhollyInView(list: FlashListRef<ReaderVerse>, index: number): boolean {
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const top = list.getFirstItemOffset() + y - list.getAbsoluteLastScrollOffset();
+  return top >= 0 && top + height <= list.getWindowSize().height;
+}
+
 /** Remembers the verse that is scrolled to, and follows the recitation when no finger objects. */
 export function useVerseScrolling(surah: number, listRef: VerseListRef) {
   const { clock } = useServices();
@@ -37,9 +43,11 @@ export function useVerseScrolling(surah: number, listRef: VerseListRef) {
 
   const showRecited = useCallback(() => {
     const { track } = recitation.getState();
-    if (track?.surah !== surah) return;
-    if (track.verse === BASMALA) listRef.current?.scrollToTop({ animated });
-    else void listRef.current?.scrollToIndex({ index: track.verse - 1, animated });
+    const list = listRef.current;
+    if (!list || track?.surah !== surah) return;
+    const index = track.verse - 1;
+    if (track.verse === BASMALA) list.scrollToTop({ animated });
+    else if (!isWhollyInView(list, index)) void list.scrollToIndex({ index, animated });
   }, [animated, listRef, recitation, surah]);
 
   const movedOutOfSight = useRef(false);

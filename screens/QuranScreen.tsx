@@ -7,6 +7,7 @@ import { SurahList } from '../components/quran/SurahList';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { useStores } from '../hooks/useStores';
+import { useLargeText } from '../hooks/useTheme';
 import { searchSurahs } from '../utils/quran/searchSurahs';
 import { verseExists } from '../utils/quran/surahs';
 
@@ -14,6 +15,7 @@ export function QuranScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reciting = useStore(useStores().recitation, ({ track }) => track !== null);
+  const largeText = useLargeText();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
 
@@ -31,7 +33,7 @@ export function QuranScreen() {
       pinned={
         <SearchField
           label={t('quran.search')}
-          placeholder={t('quran.searchHint')}
+          placeholder={t(largeText ? 'quran.search' : 'quran.searchHint')}
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={openOnlyMatch}

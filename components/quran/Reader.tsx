@@ -29,7 +29,7 @@ export function Reader({ surah, verse }: ReaderProps) {
       scroll={false}
       footer={<RecitationPlayer surah={surah.number} onShow={showRecited} />}
     >
-      <VerseList key={layoutKey} ref={list} surah={surah} openAt={currentVerse} {...handlers} />
+      <VerseList key={layoutKey} listRef={list} surah={surah} openAt={currentVerse} {...handlers} />
     </Screen>
   );
 }

@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { GILDING } from '../../constants/quran';
-import { useTypeStyle } from '../../hooks/useTheme';
+import { useLargeText, useTypeStyle } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
 /** Room for three digits. */
 const SIDE_IN_EMS = 2.5;
+const LARGE_TEXT_ZOOM = 0.8;
 
 type VerseDiscProps = { number: number };
 
 export function VerseDisc({ number }: VerseDiscProps) {
-  const side = Number(useTypeStyle('label').fontSize) * SIDE_IN_EMS;
+  const zoom = useLargeText() ? LARGE_TEXT_ZOOM : 1;
+  const side = Number(useTypeStyle('label', zoom).fontSize) * SIDE_IN_EMS;
   return (
     <View style={[styles.disc, { width: side, height: side }]}>
-      <Text variant="label" style={styles.number}>
+      <Text variant="label" zoom={zoom} style={styles.number}>
         {number}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { useLanding } from '../../hooks/useLanding';
 import type { VerseListRef } from '../../hooks/useVerseScrolling';
 import type { Surah } from '../../utils/quran/surah';
 import { loadVerses, type ReaderVerse, withMeaningRuns } from '../../utils/quran/verses';
@@ -16,12 +17,13 @@ type VerseListProps = Pick<
   surah: Surah;
   /** Asked once, for the verse to open at. */
   openAt: () => number;
-  ref: VerseListRef;
+  listRef: VerseListRef;
 };
 
-export function VerseList({ surah, openAt, ...scrolling }: VerseListProps) {
+export function VerseList({ surah, openAt, listRef, ...scrolling }: VerseListProps) {
   const verses = useMemo(() => withMeaningRuns(loadVerses(surah.number)), [surah]);
   const [opening] = useState(openAt);
+  const { landed, onLoad } = useLanding(listRef, opening);
   const [chosen, setChosen] = useState<ReaderVerse | null>(null);
 
   const renderVerse = useCallback(
@@ -34,18 +36,24 @@ export function VerseList({ surah, openAt, ...scrolling }: VerseListProps) {
   return (
     <>
       <List
+        ref={listRef}
         testID="verses"
         data={verses}
         renderItem={renderVerse}
         keyExtractor={({ number }) => String(number)}
-        initialScrollIndex={opening > 1 ? opening - 1 : undefined}
+        onLoad={onLoad}
+        style={landed ? undefined : styles.hidden}
         // The verses above are measured only as they come near, which must not move the page.
         maintainVisibleContentPosition={{ disabled: false }}
         ListHeaderComponent={<SurahOpening surah={surah} />}
         ListFooterComponent={<SurahClosing surah={surah.number} />}
-        {...scrolling}
+        {...(landed && scrolling)}
       />
       {chosen && <VerseSheet surah={surah.number} verse={chosen} onClose={() => setChosen(null)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+});

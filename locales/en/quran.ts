@@ -13,7 +13,7 @@ export const quran: typeof turkish = {
   begin: 'Begin with Fâtiha',
   continue: 'Continue reading',
   verseCount: '{{verseCount}} verses',
-  surahFacts: 'Surah {{number}} · {{verseCount}} verses',
+  surahFacts: 'Surah {{number}} · {{verseCount}}\u00a0verses',
   verse: 'Verse {{verse}}',
   verseOf: '{{surah}}, verse {{verse}}',
   basmala: 'Basmala',

@@ -11,7 +11,7 @@ export const quran = {
   begin: 'Fâtiha ile başlayın',
   continue: 'Okumaya devam et',
   verseCount: '{{verseCount}} ayet',
-  surahFacts: '{{number}}. sure · {{verseCount}} ayet',
+  surahFacts: '{{number}}. sure · {{verseCount}}\u00a0ayet',
   verse: '{{verse}}. ayet',
   verseOf: '{{surah}}, {{verse}}. ayet',
   basmala: 'Besmele',

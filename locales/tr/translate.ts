@@ -1,1 +1,60 @@
-export const translate = {};
+export const translate = {
+  srcLang: 'Konuşulan dil',
+  tgtLang: 'Çeviri dili',
+  swap: 'Dillerin yerini değiştir',
+  languages: {
+    tr: 'Türkçe',
+    ar: 'Arapça',
+    en: 'İngilizce',
+    ur: 'Urduca',
+    id: 'Endonezce',
+    fa: 'Farsça',
+    fr: 'Fransızca',
+    de: 'Almanca',
+  },
+  mode: 'Konuşma biçimi',
+  modes: {
+    hold: { name: 'Bas-konuş', help: 'Düğmeyi basılı tutarak konuşun, sözünüz bitince bırakın.' },
+    conversation: {
+      name: 'Karşılıklı sohbet',
+      help: 'Sırayla konuşun. Siz susunca çeviri okunur ve sıra karşınızdakine geçer.',
+    },
+  },
+  empty: 'Siz konuşun, Refik çevirsin',
+  hold: 'Basılı tutup konuşun',
+  start: 'Sohbeti başlat',
+  end: 'Bitir',
+  endTurn: 'Çevir',
+  phases: {
+    opening: 'Mikrofon açılıyor',
+    listening: '{{language}} dinleniyor',
+    translating: 'Çevriliyor',
+    speaking: 'Çeviri okunuyor',
+  },
+  readAloud: 'Sesli oku',
+  stopVoice: 'Sesi durdur',
+  showLarge: 'Tam ekran göster',
+  offline: 'Sesli çeviri için bağlantı gerekli. Hazır cümleleri gösterebilirsiniz.',
+  faults: {
+    silence: 'Konuşma duyulmadı. Düğmeyi basılı tutun ve telefona yakın konuşun.',
+    abandoned: 'Bir süredir konuşan olmadığı için mikrofon kapatıldı.',
+    microphone: 'Mikrofon kullanılamıyor. Süren bir arama varsa bitirip tekrar deneyin.',
+    playback: 'Çeviri okunamadı. Tekrar deneyin veya yazıyı gösterin.',
+    denied: 'Sesli çeviri için mikrofon izni gerekli. İzni telefon ayarlarından verebilirsiniz.',
+  },
+  clear: {
+    action: 'Çevirileri sil',
+    title: 'Çeviriler silinsin mi?',
+    message: 'Bu ekrandaki bütün çeviriler silinir. Notlara kaydettikleriniz kalır.',
+  },
+  phrases: {
+    title: 'Hazır cümleler',
+    summary: 'İnternetsiz de gösterilir',
+    topics: {
+      lost: 'Kaybolunca',
+      pharmacy: 'Eczane ve sağlık',
+      taxi: 'Taksi',
+      shopping: 'Alışveriş',
+    },
+  },
+};

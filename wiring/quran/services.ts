@@ -1,3 +1,4 @@
 import type { Audio } from '../../services/audio';
+import type { Recorder } from '../../services/recorder';
 
-export type QuranServices = { audio: Audio };
+export type QuranServices = { audio: Audio; recorder: Recorder };

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SPACE } from '../../constants/layout';
+import { useLiveValue } from '../../hooks/useLiveValue';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { useTalk } from '../../hooks/useTalk';
+import { useLargeText } from '../../hooks/useTheme';
+import { Button } from '../ui/Button';
+import { HoldButton } from './HoldButton';
+import { ModeSwitch } from './ModeSwitch';
+import { TalkStatus } from './TalkStatus';
+
+export function TalkControls() {
+  const { t } = useTranslation();
+  const { interpreter, translateSettings } = useStores();
+  const online = useLiveValue(useServices().network.online);
+  const mode = useStore(translateSettings, (settings) => settings.mode);
+  const phase = useStore(interpreter, (state) => state.phase);
+  const largeText = useLargeText();
+  const { conversing, hold, release, converse } = useTalk();
+
+  return (
+    <>
+      {phase ? <TalkStatus phase={phase} /> : !largeText && <ModeSwitch />}
+      {mode === 'hold' && (
+        <HoldButton disabled={!online && !phase} onHold={() => void hold()} onRelease={release} />
+      )}
+      {mode === 'conversation' && !conversing && (
+        <Button
+          icon="microphone"
+          label={t('translate.start')}
+          disabled={!online}
+          onPress={() => void converse()}
+        />
+      )}
+      {conversing && (
+        <View style={styles.buttons}>
+          <Button
+            kind="danger"
+            label={t('translate.end')}
+            onPress={interpreter.stop}
+            style={styles.button}
+          />
+          <Button
+            label={t('translate.endTurn')}
+            disabled={phase !== 'listening'}
+            onPress={interpreter.endTurn}
+            style={styles.button}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
+});

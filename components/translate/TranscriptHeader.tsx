@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SPACE } from '../../constants/layout';
+import { useLiveValue } from '../../hooks/useLiveValue';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { useLargeText } from '../../hooks/useTheme';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { FaultBanner } from './FaultBanner';
+import { LanguageBar } from './LanguageBar';
+import { ModeSwitch } from './ModeSwitch';
+
+/** At large text sizes it also holds the controls that have no room to stay on the screen. */
+export function TranscriptHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useLiveValue(useServices().network.online);
+  const unsaved = useStore(useStores().transcript, (transcript) => transcript.unsaved);
+  const largeText = useLargeText();
+
+  return (
+    <View style={styles.header}>
+      {online ? <FaultBanner /> : <Banner icon="wifi-off" message={t('translate.offline')} />}
+      {unsaved && (
+        <Banner tone="fault" icon="content-save-alert" message={t('common.saveFailed')} />
+      )}
+      {largeText && <LanguageBar />}
+      <Card style={styles.card}>
+        {largeText && <ModeSwitch />}
+        <Row
+          icon="message-text"
+          title={t('translate.phrases.title')}
+          subtitle={t('translate.phrases.summary')}
+          onPress={() => navigation.navigate('Phrases')}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingBottom: SPACE.md },
+  card: { paddingVertical: SPACE.md },
+});

@@ -1,0 +1,55 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FaultBanner } from '../components/translate/FaultBanner';
+import { SpokenText } from '../components/translate/SpokenText';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Divider } from '../components/ui/Divider';
+import { Screen } from '../components/ui/Screen';
+import { useInterpreterScreen } from '../hooks/useInterpreterScreen';
+import { useLiveValue } from '../hooks/useLiveValue';
+import { useReadAloud } from '../hooks/useReadAloud';
+import { useServices } from '../hooks/useServices';
+import { useLargeText } from '../hooks/useTheme';
+import type { Utterance } from '../utils/translate/translation';
+
+/** The type already fills the width, so the phone's large text is mostly taken back out. */
+const LARGE_TEXT_ZOOM = 0.75;
+
+type LargeTranslationScreenProps = StaticScreenProps<Utterance>;
+
+/** One translation, large enough to hold out to the other person. */
+export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
+  const { srcLang, tgtLang, srcText, tgtText } = route.params;
+  const { t } = useTranslation();
+  const online = useLiveValue(useServices().network.online);
+  const readAloud = useReadAloud(route.params);
+  const zoom = useLargeText() ? LARGE_TEXT_ZOOM : 1;
+  useInterpreterScreen();
+
+  return (
+    <Screen
+      title={t(`translate.languages.${tgtLang}`)}
+      footer={online && <Button {...readAloud} />}
+    >
+      <FaultBanner />
+      <Card style={styles.card}>
+        <View style={styles.translation}>
+          <SpokenText language={tgtLang} variant="countdown" align="center" zoom={zoom}>
+            {tgtText}
+          </SpokenText>
+        </View>
+        <Divider />
+        <SpokenText language={srcLang} variant="body" ink="secondary" align="center">
+          {srcText}
+        </SpokenText>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  translation: { flexGrow: 1, justifyContent: 'center' },
+});
