@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Fix } from '../utils/geo/coordinates';
-import { useInSight } from './useInSight';
+import { useLiveFix } from './useLiveFix';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
 
@@ -18,12 +18,10 @@ export type LivePosition = {
 /** Follows the phone while the screen is in sight. Each opening of the screen asks for permission. */
 export function useLivePosition(): LivePosition {
   const { t } = useTranslation();
-  const { links, location } = useServices();
+  const { links } = useServices();
   const { place } = useStores();
-  const inSight = useInSight();
   const permission = useStore(place, (state) => state.permission);
-  const [fix, setFix] = useState<Fix | null>(null);
-  const allowed = permission === 'granted';
+  const fix = useLiveFix();
 
   // Tied to focus alone: the dialog itself takes the app out of the foreground and back.
   useFocusEffect(
@@ -32,21 +30,9 @@ export function useLivePosition(): LivePosition {
     }, [place]),
   );
 
-  useEffect(() => {
-    if (!inSight || !allowed) return;
-    const stop = location.watchFixes((latest) => {
-      setFix(latest);
-      place.noteFix(latest);
-    });
-    return () => {
-      stop();
-      setFix(null);
-    };
-  }, [inSight, allowed, location, place]);
-
   const allow =
     permission === 'blocked'
       ? { label: t('common.openSettings'), onPress: () => void links.openAppSettings() }
       : { label: t('qibla.allowLocation'), onPress: () => void place.askPermission() };
-  return { fix, allowed, allow };
+  return { fix, allowed: permission === 'granted', allow };
 }

@@ -4,9 +4,13 @@ import Svg, { Circle } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import { DIAL_CANVAS, RIM_RADIUS } from './geometry';
 
-type DialFaceProps = { label: string; aligned?: boolean; 
-/** Gives way further, to keep a long message in view. */
-small?: boolean; children: ReactNode };
+type DialFaceProps = {
+  label: string;
+  aligned?: boolean;
+  /** Gives way further, to keep a long message in view. */
+  small?: boolean;
+  children: ReactNode;
+};
 
 /** The disc under the dial's layers. It takes the height that the rest of the screen leaves. */
 export function DialFace({ label, aligned, small, children }: DialFaceProps) {

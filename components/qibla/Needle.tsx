@@ -18,7 +18,12 @@ export function Needle({ bearing, aligned, doubtful }: NeedleProps) {
         {doubtful ? (
           <Path d={POINT} fill="none" stroke={secondary} strokeWidth={2} strokeDasharray="5 4" />
         ) : (
-          <Path d={POINT} fill={aligned ? onPrimary : KAABA_COLORS.gold} stroke={aligned ? onPrimary : gold} strokeLinejoin="round" />
+          <Path
+            d={POINT}
+            fill={aligned ? onPrimary : KAABA_COLORS.gold}
+            stroke={aligned ? onPrimary : gold}
+            strokeLinejoin="round"
+          />
         )}
       </G>
       <Circle r={8} fill={aligned ? KAABA_COLORS.gold : text} />

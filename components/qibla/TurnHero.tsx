@@ -19,7 +19,12 @@ export function TurnHero({ turn }: TurnHeroProps) {
   return (
     <Hero style={styles.hero}>
       {!largeText && <Icon name={icon} size="lg" ink="goldOnGradient" />}
-      <Text variant={turn ? 'title' : 'cardTitle'} ink="onGradient" align="center" style={styles.words}>
+      <Text
+        variant={turn ? 'title' : 'cardTitle'}
+        ink="onGradient"
+        align="center"
+        style={styles.words}
+      >
         {turn ? t(`qibla.turn.${turn.way}`, turn) : t('qibla.waiting')}
       </Text>
     </Hero>

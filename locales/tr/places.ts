@@ -1,1 +1,25 @@
-export const places = {};
+export const places = {
+  city: 'Şehir',
+  cities: { mecca: 'Mekke', medina: 'Medine' },
+  distanceFrom: {
+    you: 'Size {{distance}}',
+    mecca: "Kâbe'ye {{distance}}",
+    medina: "Mescid-i Nebevî'ye {{distance}}",
+  },
+  sections: { about: 'Hakkında', visit: 'Burada ne yapılır?', advice: 'Gitmeden önce' },
+  location: 'Konum',
+  map: '{{name}}, haritadaki yeri',
+  showDriver: 'Şoföre Arapça adını gösterebilirsiniz',
+  straightLine: 'Uzaklıklar kuş uçuşudur. Yol tarifi, telefonunuzun harita uygulamasında açılır.',
+  directions: 'Yol tarifi',
+  photo: '{{name}}, fotoğraf',
+  drawing: '{{name}}, çizim',
+  credit: 'Fotoğraf: {{author}}, {{licence}} (küçültülüp kırpıldı)',
+  begin: "Mescid-i Haram'dan başlayın",
+  lastViewed: 'Son baktığınız: {{name}}',
+  missing: {
+    title: 'Bu mekân bulunamadı',
+    message: 'Bağlantı eskimiş olabilir. Aradığınız yeri listeden seçin.',
+    action: 'Tüm mekânlar',
+  },
+};

@@ -1,0 +1,90 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { PlaceCover } from '../components/holyPlaces/PlaceCover';
+import { PlaceLocation } from '../components/holyPlaces/PlaceLocation';
+import { PlaceSection } from '../components/holyPlaces/PlaceSection';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { useAddNote } from '../hooks/useAddNote';
+import { useMarkViewed } from '../hooks/useHolyPlacesBookmark';
+import { useLanguage } from '../hooks/useLanguage';
+import { useOpenLink } from '../hooks/useOpenLink';
+import { useServices } from '../hooks/useServices';
+import { findHolyPlace } from '../utils/holyPlaces/catalogue';
+import { directionsLink } from '../utils/holyPlaces/whereabouts';
+
+const SECTIONS = [
+  { field: 'about', icon: 'book-open-variant' },
+  { field: 'visit', icon: 'walk' },
+  { field: 'advice', icon: 'lightbulb-on-outline' },
+] as const;
+
+type HolyPlaceScreenProps = StaticScreenProps<{ id: string }>;
+
+export function HolyPlaceScreen({ route }: HolyPlaceScreenProps) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const language = useLanguage();
+  const addNote = useAddNote();
+  const openLink = useOpenLink();
+  const place = findHolyPlace(route.params.id);
+  useMarkViewed(place?.id);
+  if (!place) return <MissingPlace />;
+
+  const name = place.name[language];
+  const sections = SECTIONS.map(({ field, icon }) => ({
+    icon,
+    title: t(`places.sections.${field}`),
+    text: place[field][language],
+  }));
+  const body = sections.map(({ title, text }) => `${title}\n${text}`).join('\n\n');
+  const goal = place.entrance ?? place.pin;
+
+  return (
+    <Screen
+      title={name}
+      action={
+        <IconButton
+          icon="notebook-plus-outline"
+          label={t('notes.saveTo')}
+          onPress={() => void addNote({ title: name, body })}
+        />
+      }
+      footer={
+        <Button
+          icon="directions"
+          label={t('places.directions')}
+          onPress={() =>
+            void openLink(directionsLink(goal, device.system), `${goal.lat}, ${goal.lon}`)
+          }
+        />
+      }
+    >
+      <PlaceCover place={place} />
+      {sections.map(({ icon, title, text }) => (
+        <PlaceSection key={title} icon={icon} title={title}>
+          <Text>{text}</Text>
+        </PlaceSection>
+      ))}
+      <PlaceLocation place={place} />
+    </Screen>
+  );
+}
+
+function MissingPlace() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('features.HolyPlaces.title')}>
+      <EmptyState title={t('places.missing.title')} message={t('places.missing.message')}>
+        <Button
+          label={t('places.missing.action')}
+          onPress={() => navigation.dispatch(StackActions.popTo('HolyPlaces'))}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { type Coordinates, distanceKm, type Fix } from '../geo/coordinates';
+import { CITY_CENTRES, type HolyCity, type HolyPlace } from './holyPlace';
+
+const AROUND_MEDINA_KM = 100;
+const ROUGHEST_USEFUL_FIX_M = 500;
+const INSIDE_THE_MOSQUE_KM = 0.2;
+
+/** The city whose places are shown first. */
+export function cityToOpen(position: Coordinates): HolyCity {
+  return distanceKm(position, CITY_CENTRES.medina) <= AROUND_MEDINA_KM ? 'medina' : 'mecca';
+}
+
+/**
+ * The straight line from the pilgrim. A chosen city or a rough fix would give a false figure, so
+ * then it is from the city's great mosque, and a place inside that mosque has none.
+ */
+export function distanceToPlace(
+  { pin, city }: HolyPlace,
+  fix: Fix | null,
+): { from: 'you' | HolyCity; km: number } | null {
+  if (fix && fix.accuracyM <= ROUGHEST_USEFUL_FIX_M)
+    return { from: 'you', km: distanceKm(fix, pin) };
+  const km = distanceKm(CITY_CENTRES[city], pin);
+  return km > INSIDE_THE_MOSQUE_KM ? { from: city, km } : null;
+}
+
+/** With no starting point, the maps app routes from wherever the phone is. */
+export function directionsLink({ lat, lon }: Coordinates, system: 'ios' | 'android'): string {
+  return system === 'ios'
+    ? `https://maps.apple.com/?daddr=${lat},${lon}`
+    : `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lon}`;
+}
