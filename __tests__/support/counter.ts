@@ -1,0 +1,10 @@
+import { pass, tap } from './app';
+
+export const TAWAF_PATH = 'guide/umrah/umrah/umrah-tawaf';
+
+export async function tapCounter(times, msBetween = 60_000) {
+  for (let count = 0; count < times; count++) {
+    await pass(msBetween);
+    await tap(/^\d şavt bitti/);
+  }
+}
