@@ -23,6 +23,11 @@ export function CounterCard({ steps, step }: CounterCardProps) {
     <Card>
       <StepHeading steps={steps} step={step} ink="secondary" />
       <CounterDial rounds={rounds} onPress={count} />
+      {tappedTwice && (
+        <Text role="alert" variant="strong" ink="error" align="center">
+          {t('guide.counter.tappedTwice')}
+        </Text>
+      )}
       {done && !full ? (
         <Text align="center">{t('guide.counter.markedDone')}</Text>
       ) : (
@@ -31,11 +36,6 @@ export function CounterCard({ steps, step }: CounterCardProps) {
             {full ? t('guide.counter.allDone') : t('guide.counter.round', { round: rounds + 1 })}
           </Text>{' '}
           {t(`guide.advice.${advice}`)}
-        </Text>
-      )}
-      {tappedTwice && (
-        <Text role="alert" variant="strong" ink="error" align="center">
-          {t('guide.counter.tappedTwice')}
         </Text>
       )}
       <SideBySide>

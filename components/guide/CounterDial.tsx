@@ -12,7 +12,7 @@ const DISC = 182;
 const STROKE = 13;
 const RADIUS = (SIZE - STROKE) / 2;
 /** The share of a round that is left blank at each end of its arc. */
-const GAP = 0.09;
+const GAP = 0.105;
 
 /** From the top and against the clock, as a tawaf goes. */
 function pointAt(rounds: number): string {

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   tile: {
     alignItems: 'center',
-    gap: 0,
+    gap: 2,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.tile,

@@ -45,7 +45,7 @@ export function StepActions({ steps, step }: StepActionsProps) {
           />
         )}
         <Button
-          label={next ? t('guide.step.next') : t('guide.step.toList')}
+          label={next ? t('guide.step.carryOn') : t('guide.step.toList')}
           onPress={() => turnTo(next)}
         />
       </SideBySide>

@@ -19,6 +19,9 @@ export function StepBody({ steps, step }: StepBodyProps) {
   const { t } = useTranslation();
   const status = useProgress((progress) => statusOf(progress, step));
   const hasCounter = step.counter !== undefined && status !== 'doneEarly';
+  // The last round is when a pilgrim is tempted to a haircut. Until then the counter comes first.
+  const warningLeads = hasCounter && status === 'done';
+  const warning = !!step.warning && <Banner icon="alert" message={step.warning} />;
   // A pilgrim who is under way needs the words to say, and no longer the instructions.
   const underWay = status === 'counting';
   const supplications = step.supplications.map((supplication) => (
@@ -28,14 +31,19 @@ export function StepBody({ steps, step }: StepBodyProps) {
   return (
     <>
       {status === 'doneEarly' && <Banner icon="check-circle" message={t('guide.step.doneEarly')} />}
-      {!!step.warning && <Banner icon="alert" message={step.warning} />}
-      {hasCounter && <CounterCard steps={steps} step={step} />}
+      {warningLeads && warning}
+      {hasCounter ? (
+        <CounterCard steps={steps} step={step} />
+      ) : (
+        <WhenHero
+          step={step}
+          heading={<StepHeading steps={steps} step={step} ink="onGradient" />}
+        />
+      )}
       <UnsavedBanner />
+      {!warningLeads && warning}
       {underWay && supplications}
-      <WhenHero
-        step={step}
-        heading={!hasCounter && <StepHeading steps={steps} step={step} ink="onGradient" />}
-      />
+      {hasCounter && <WhenHero step={step} />}
       <Card title={t('guide.step.todo')}>
         {step.todo.map((paragraph, index) => (
           <MarkedLine key={index} mark={<Badge label={String(index + 1)} />}>

@@ -59,6 +59,7 @@ export const guide: typeof turkish = {
     doneEarly: "You marked this sa'y as done before Arafat. You need not repeat it.",
     markDone: 'Mark done',
     unmark: 'Unmark',
+    carryOn: 'Continue',
     skip: 'Skip',
     previous: 'Previous step',
     next: 'Next step',

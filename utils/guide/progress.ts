@@ -63,12 +63,16 @@ export type Standing = {
   current?: Step;
 };
 
-/** No order is enforced, so a pilgrim carries on from the step that they touched last. */
+/**
+ * No order is enforced, so a pilgrim carries on from the rite that they touched last. Travel advice
+ * moves nobody on: many groups visit Medina, which is listed at the end, before anything else.
+ */
 export function standingIn(progress: Progress, steps: Step[]): Standing {
   const isOpen = (step: Step) => !isOver(statusOf(progress, step));
   const touchedAt = (step: Step) => progressOf(progress, step.key).updatedAt;
-  const last = steps
-    .filter((step) => ['counting', 'done'].includes(statusOf(progress, step)))
+  const touched = steps.filter((step) => ['counting', 'done'].includes(statusOf(progress, step)));
+  const last = touched
+    .filter((step) => step.ruling !== 'travel')
     .sort((a, b) => touchedAt(a) - touchedAt(b))
     .at(-1);
 
@@ -76,7 +80,7 @@ export function standingIn(progress: Progress, steps: Step[]): Standing {
   const owed = numbered.filter(isOpen);
   const ahead = steps.slice(last ? steps.indexOf(last) : 0).find(isOpen);
   return {
-    begun: last !== undefined,
+    begun: touched.length > 0,
     doneCount: numbered.length - owed.length,
     total: numbered.length,
     current: owed.length > 0 ? (ahead ?? owed[0]) : undefined,
