@@ -11,9 +11,9 @@ export function useAlertFixes() {
   const confirm = useConfirm();
 
   /** A system page says nothing of why the pilgrim was sent there, so the reason comes first. */
-  async function offer(fault: AlertFault) {
-    const { title, message, fix } = t(`alerts.faults.${fault}`, { returnObjects: true });
-    if (await confirm({ title, message, confirmLabel: fix })) await fixes[fault]();
+  async function offer(fault: 'permission' | 'inexact') {
+    const { title, message } = t(`alerts.faults.${fault}`, { returnObjects: true });
+    if (await confirm({ title, message, confirmLabel: t('alerts.allow') })) await fixes[fault]();
   }
 
   async function allowNotifications() {

@@ -11,12 +11,14 @@ export function createAdhanStore({ services, preferences }: AlertsDeps) {
 
   function play(adhan: Adhan) {
     const caption = { title: adhan.name[preferences.getState().language] };
+    let begun = false;
     const playback = services.audio.play(
       { source: { asset: adhan.recording }, caption },
       {
         // An adhan that a call has cut off must not start up again afterwards.
         onState(state) {
-          if (state === 'paused') stop();
+          begun ||= state === 'playing';
+          if (begun && state === 'paused') stop();
         },
         onEnd: () => store.setState({ playing: null }),
       },

@@ -68,6 +68,7 @@ export const alerts: typeof turkish = {
     message: 'Refik needs to send notifications to alert you while it is closed.',
     accept: 'Turn alerts on',
   },
+  allow: 'Allow',
   faults: {
     permission: {
       title: 'Alerts will not ring',

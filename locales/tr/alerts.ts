@@ -66,6 +66,7 @@ export const alerts = {
     message: 'Refik kapalıyken de uyarı almanız için bildirim izni gerekir.',
     accept: 'Uyarıları aç',
   },
+  allow: 'İzin ver',
   faults: {
     permission: {
       title: 'Uyarılar çalmayacak',
