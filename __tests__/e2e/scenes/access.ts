@@ -13,3 +13,11 @@ scene('contact', { path: 'contact', guest: false });
 scene('contact-no-dialer', { path: 'contact', guest: false, linksOpen: false }, ({ app }) =>
   app.tap(/^(Ara|Call),/),
 );
+
+scene('about', { path: 'about', guest: false });
+
+scene('about-erase', { path: 'about', guest: false }, ({ app, t }) =>
+  app.tap(t('about.erase.label')),
+);
+
+scene('credits', { path: 'credits', guest: false });
