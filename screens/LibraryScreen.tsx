@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LibraryTile } from '../components/features/LibraryTile';
 import { Screen } from '../components/ui/Screen';
 import { useGuideBookmark } from '../hooks/useGuideBookmark';
+import { useHolyPlacesBookmark } from '../hooks/useHolyPlacesBookmark';
 import { useQuranBookmark } from '../hooks/useQuranBookmark';
 
 export function LibraryScreen() {
@@ -9,7 +10,7 @@ export function LibraryScreen() {
   return (
     <Screen title={t('home.tabs.Library')}>
       <LibraryTile feature="Guide" bookmark={useGuideBookmark()} />
-      <LibraryTile feature="HolyPlaces" bookmark="" />
+      <LibraryTile feature="HolyPlaces" bookmark={useHolyPlacesBookmark()} />
       <LibraryTile feature="Quran" bookmark={useQuranBookmark()} />
     </Screen>
   );

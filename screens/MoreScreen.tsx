@@ -28,6 +28,12 @@ export function MoreScreen() {
           subtitle={t('settings.summary')}
           onPress={() => navigation.navigate('Settings')}
         />
+        <Row
+          icon="information"
+          title={t('about.title')}
+          subtitle={t('about.summary')}
+          onPress={() => navigation.navigate('About')}
+        />
       </RowGroup>
     </Screen>
   );
