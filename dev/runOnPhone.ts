@@ -31,7 +31,6 @@ runCommand(() => {
 
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, HOST: '0.0.0.0' },
   });
   try {
     expo(`run:${platform}`, ...options);

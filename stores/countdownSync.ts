@@ -1,13 +1,11 @@
 import { onForeground } from '../services/device';
 import { type Stop, stopAll } from '../services/liveValue';
-import { createSerialQueue } from '../utils/async/serialQueue';
 import { countdownWeek } from '../utils/countdown/countdownWeek';
 import type { BaseDeps } from './baseStores';
 
 /** Keeps the lock screen's countdown the same as the app's times. Each foreground renews it. */
 export function startCountdownSync({ services, times, preferences }: BaseDeps): Stop {
   const { countdown, device } = services;
-  const enqueue = createSerialQueue();
   let isDue = false;
 
   async function sync() {
@@ -24,7 +22,9 @@ export function startCountdownSync({ services, times, preferences }: BaseDeps): 
   /** Requests that come together make one sync. One that fails is made good by the next. */
   function requestSync() {
     isDue = true;
-    enqueue(sync).catch(() => undefined);
+    Promise.resolve()
+      .then(sync)
+      .catch(() => undefined);
   }
 
   requestSync();

@@ -18,3 +18,13 @@ export const SAMPLE_ADHANS = [
 export function samplePhoto(placeId) {
   return { placeId, image: 201, credit };
 }
+
+/** An adhan as staff list it in content/media.json. */
+export function listedAdhan(changes = {}) {
+  const { id, name } = SAMPLE_ADHANS[0];
+  return { id, name, source: 'adhan.mp3', alertCutSeconds: [1, 3], credit, ...changes };
+}
+
+export function listedPhoto(changes = {}) {
+  return { placeId: 'kaaba', source: 'photo.png', credit, ...changes };
+}

@@ -1,8 +1,10 @@
 import { mistakesOf } from '../support/mistakesOf';
+import { checkGuide } from './guide';
 import { readMediaList } from './media';
+import { checkPlaces } from './places';
 
-/** Throws with every mistake in content/, so that staff can fix them in one go. */
+/** Throws with the mistakes in content/, one a line. */
 export function checkContent(): void {
-  const mistakes = [readMediaList].flatMap(mistakesOf);
+  const mistakes = mistakesOf([checkGuide, checkPlaces, readMediaList]);
   if (mistakes.length > 0) throw new Error(mistakes.join('\n'));
 }

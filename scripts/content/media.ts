@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkPlaces } from './places';
 import { ContentError, readJson } from './readJson';
 
 export const MEDIA_LIST = 'content/media.json';
@@ -40,19 +41,17 @@ const adhan = z
     error: 'must not come before the end of the alert cut',
   });
 
-const photo = z.strictObject({
-  placeId: text.regex(/^[a-z0-9-]+$/, 'must be the id of a holy place'),
-  source: text,
-  credit,
-});
+function mediaList(placeIds: string[]) {
+  const placeId = text.refine((id) => placeIds.includes(id), 'is not the id of a holy place');
+  const photo = z.strictObject({ placeId, source: text, credit });
+  return z.strictObject({ adhans: z.array(adhan), photos: z.array(photo) });
+}
 
-const mediaList = z.strictObject({ adhans: z.array(adhan), photos: z.array(photo) });
-
-export type MediaList = z.output<typeof mediaList>;
+export type MediaList = z.output<ReturnType<typeof mediaList>>;
 export type ListedAdhan = z.output<typeof adhan>;
 
 export function readMediaList(file = MEDIA_LIST): MediaList {
-  const list = readJson(file, mediaList);
+  const list = readJson(file, mediaList(checkPlaces().map(({ id }) => id)));
   const ids = [...list.adhans.map(({ id }) => id), ...list.photos.map(({ placeId }) => placeId)];
   const repeated = ids.filter((id, index) => ids.indexOf(id) !== index);
   if (repeated.length > 0) {

@@ -29,7 +29,7 @@ function parseJson(file: string, text: string): unknown {
       /at position (\d+).*/,
       (_, position: string) => `on line ${text.slice(0, Number(position)).split('\n').length}`,
     );
-    throw new ContentError(file, [`it is not valid JSON: ${cause}`]);
+    throw new ContentError(file, [`it is not valid JSON: ${cause.replace(/\s+/g, ' ')}`]);
   }
 }
 

@@ -28,11 +28,10 @@ function checkMedia(folder: string): void {
 
 /** Everything that a program can see standing between this checkout and a store build. */
 export function releaseObstacles(env: Environment, mediaFolder: string): string[] {
-  const checks = [
+  return mistakesOf([
     () => readOperator({ ...env, APP_ENV: 'production' }),
     () => checkSettings(env),
     checkContent,
     () => checkMedia(mediaFolder),
-  ];
-  return [...new Set(checks.flatMap(mistakesOf))];
+  ]);
 }

@@ -1,9 +1,12 @@
-/** Runs a check that throws, and gives the lines of its complaint: none if it passes. */
-export function mistakesOf(check: () => unknown): string[] {
-  try {
-    check();
-    return [];
-  } catch (error) {
-    return (error as Error).message.split('\n');
-  }
+/** Runs every check, even after one has thrown, and gives each line of their complaints once. */
+export function mistakesOf(checks: (() => unknown)[]): string[] {
+  const mistakes = checks.flatMap((check) => {
+    try {
+      check();
+      return [];
+    } catch (error) {
+      return (error as Error).message.split('\n');
+    }
+  });
+  return [...new Set(mistakes)];
 }

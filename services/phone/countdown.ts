@@ -1,8 +1,12 @@
 import { refikSystem } from '../../modules/refik-system';
+import { createSerialQueue } from '../../utils/async/serialQueue';
 import type { Countdown } from '../countdown';
+
+/** iOS runs the calls side by side, where an earlier one could have the last word. */
+const enqueue = createSerialQueue();
 
 export const phoneCountdown: Countdown = {
   isAllowed: () => refikSystem()?.isCountdownAllowed() ?? false,
-  show: async (week) => refikSystem()?.showCountdown(JSON.stringify(week)),
-  hide: async () => refikSystem()?.hideCountdown(),
+  show: (week) => enqueue(async () => refikSystem()?.showCountdown(JSON.stringify(week))),
+  hide: () => enqueue(async () => refikSystem()?.hideCountdown()),
 };
