@@ -1,6 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACE } from '../../constants/layout';
 import { SCRIM } from '../../constants/palettes';
@@ -15,6 +23,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { card } = usePalette();
   const insets = useSafeAreaInsets();
+
+  // The view below makes room only for a keyboard that opens after it has mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
