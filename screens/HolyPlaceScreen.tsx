@@ -13,8 +13,8 @@ import { useMarkViewed } from '../hooks/useHolyPlacesBookmark';
 import { useLanguage } from '../hooks/useLanguage';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { useServices } from '../hooks/useServices';
+import { directionsLink } from '../utils/geo/directionsLink';
 import { findHolyPlace } from '../utils/holyPlaces/catalogue';
-import { directionsLink } from '../utils/holyPlaces/whereabouts';
 
 const SECTIONS = [
   { field: 'about', icon: 'book-open-variant' },

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AssumedCityBanner } from '../components/qibla/AssumedCityBanner';
+import { BlankDial } from '../components/qibla/BlankDial';
 import { Horizon, TallSky } from '../components/qibla/Horizon';
-import { NoBearing } from '../components/qibla/NoBearing';
+import { NearKaabaCard } from '../components/qibla/NearKaabaCard';
 import { QiblaCompass } from '../components/qibla/QiblaCompass';
 import { QiblaFigures } from '../components/qibla/QiblaFigures';
 import { QiblaHelp } from '../components/qibla/QiblaHelp';
@@ -14,14 +15,21 @@ export function QiblaScreen() {
 
   return (
     <Screen title={t('qibla.title', { city })} action={<QiblaHelp />} backdrop={<TallSky />}>
-      {qibla.kind === 'known' ? (
+      {qibla?.kind === 'known' ? (
         <>
           <QiblaCompass position={position} bearing={qibla.bearing} />
           <QiblaFigures position={position} bearing={qibla.bearing} km={qibla.km} />
           {isCityAssumed && <AssumedCityBanner city={city} location={location} />}
         </>
       ) : (
-        <NoBearing qibla={qibla} location={location} />
+        <>
+          <BlankDial />
+          {qibla ? (
+            <NearKaabaCard qibla={qibla} location={location} />
+          ) : (
+            <AssumedCityBanner inDoubt city={city} location={location} />
+          )}
+        </>
       )}
       <Horizon />
     </Screen>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
-import { leaveAndReturn, pass, restart, tap, turnKnobs } from '../support/app';
+import { leaveAndReturn, pass, restart, tap, turnKnobs, type } from '../support/app';
 import { hold, openQibla, openQiblaInChosenCity } from '../support/qibla';
 
 test('İstanbul shows a bearing of 152°, the distance, the qibla time and the turn', async () => {
@@ -64,6 +64,16 @@ describe('with location denied and Medina picked', () => {
     expect(screen.getByText('Kıbleye döndünüz')).toBeVisible();
   });
 
+  test('after a flight to another time zone there is no needle until a city is chosen', async () => {
+    const phone = await openQiblaInChosenCity('Medine', SPOTS.medina);
+    await leaveAndReturn(phone, SPOTS.konya);
+    expect(screen.queryByTestId('dial-needle')).toBeNull();
+    await tap('Şehir seç');
+    await type('Şehir veya ilçe ara', 'konya');
+    await tap(/^Konya,/);
+    expect(screen.getByLabelText('Kıble açısı 157°')).toBeVisible();
+  });
+
   test("it leads to the system's settings when it can no longer ask", async () => {
     const phone = await openQiblaInChosenCity('Medine', SPOTS.medina);
     await leaveAndReturn(phone, { location: 'blocked' });
@@ -101,6 +111,14 @@ describe('in Mecca', () => {
     await hold(phone, { lat: 21.4261, lon: 39.8262 });
     expect(screen.getByLabelText('Kıble açısı 180°')).toBeVisible();
     expect(screen.getByLabelText("Kâbe'ye 400 m")).toBeVisible();
+  });
+
+  test('in the courtyard the needle does not come and go with each fix', async () => {
+    const phone = await openQibla({ ...SPOTS.mecca, lat: 21.4243, lon: 39.8262, accuracyM: 40 });
+    await turnKnobs(phone, { accuracyM: 30 });
+    expect(screen.queryByTestId('dial-needle')).toBeNull();
+    await turnKnobs(phone, { accuracyM: 10 });
+    expect(screen.getByTestId('dial-needle')).toBeVisible();
   });
 
   test('beside the Kaaba it says to face it or follow the rows', async () => {

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useHolyPlaceDistance } from '../../hooks/useHolyPlaceDistance';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { HolyPlace } from '../../utils/holyPlaces/holyPlace';
 import { Card } from '../ui/Card';
@@ -7,8 +9,6 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PlacePicture } from './PlacePicture';
-import { useNavigation } from '@react-navigation/native';
-import { useHolyPlaceDistance } from '../../hooks/useHolyPlaceDistance';
 
 type PlaceCardProps = { place: HolyPlace };
 

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { LivePosition } from '../../hooks/useLivePosition';
 import { Banner } from '../ui/Banner';
 
-type AssumedCityBannerProps = { city: string; location: LivePosition };
+type AssumedCityBannerProps = { city: string; location: LivePosition; inDoubt?: boolean };
 
-export function AssumedCityBanner({ city, location: { allowed, allow } }: AssumedCityBannerProps) {
+export function AssumedCityBanner({ city, location, inDoubt }: AssumedCityBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { allowed, allow } = location;
+  const reason = allowed ? 'searching' : 'refused';
   const choose = {
     label: t('location.chooseCity'),
     onPress: () => navigation.navigate('CitySearch'),
@@ -16,7 +18,8 @@ export function AssumedCityBanner({ city, location: { allowed, allow } }: Assume
   return (
     <Banner
       icon="map-marker-off"
-      message={t(`qibla.assumed.${allowed ? 'searching' : 'refused'}`, { city })}
+      title={inDoubt ? t('location.checkCity') : undefined}
+      message={t(`qibla.assumed.${inDoubt ? 'zoneChanged' : reason}`, { city })}
       actions={allowed ? [choose] : [allow, choose]}
     />
   );

@@ -52,6 +52,7 @@ export const qibla: typeof turkish = {
     rough: 'Your location is too rough. Go outside, or turn on precise location in settings.',
   },
   assumed: {
+    zoneChanged: "Your phone's time zone has changed. The qibla depends on where you are now.",
     refused: 'Location is off. The qibla is shown for {{city}}.',
     searching: 'Your location has not been found yet. The qibla is shown for {{city}}.',
   },

@@ -50,6 +50,7 @@ export const qibla = {
     rough: 'Konumunuz yeterince kesin değil. Dışarı çıkın veya ayarlardan kesin konumu açın.',
   },
   assumed: {
+    zoneChanged: 'Telefonunuzun saat dilimi değişti. Kıble için şu an bulunduğunuz yer gerekli.',
     refused: 'Konum kapalı. Kıble {{city}} için gösteriliyor.',
     searching: 'Konumunuz henüz bulunamadı. Kıble {{city}} için gösteriliyor.',
   },

@@ -23,10 +23,3 @@ export function distanceToPlace(
   const km = distanceKm(CITY_CENTRES[city], pin);
   return km > INSIDE_THE_MOSQUE_KM ? { from: city, km } : null;
 }
-
-/** With no starting point, the maps app routes from wherever the phone is. */
-export function directionsLink({ lat, lon }: Coordinates, system: 'ios' | 'android'): string {
-  return system === 'ios'
-    ? `https://maps.apple.com/?daddr=${lat},${lon}`
-    : `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lon}`;
-}

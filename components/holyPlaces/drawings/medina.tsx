@@ -1,7 +1,6 @@
 import { G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../../hooks/useTheme';
 import { Arcade, ARCADE_ROOF } from '../../scenery/Arcade';
-import { Canopy } from '../../scenery/Canopy';
 import { CANVAS } from '../../scenery/canvas';
 import { Dome } from '../../scenery/Dome';
 import { Graves } from '../../scenery/Graves';
@@ -25,9 +24,7 @@ export function MasjidAnNabawi() {
   return (
     <>
       <ProphetsMosque />
-      {[40, 112, 278, 350].map((x) => (
-        <Canopy key={x} x={x} />
-      ))}
+      <Pilgrims at={rowOfSpots({ from: 45, to: 345, gap: 25, y: 169, stray: 5 })} />
     </>
   );
 }
@@ -38,7 +35,7 @@ export function Rawda() {
     <>
       <Minaret x={256} height={146} />
       <Dome x={82} y={ARCADE_ROOF} radius={24} />
-      <G transform="translate(176 -80) scale(1.7)">
+      <G transform="translate(176 -63) scale(1.55)">
         <GreenDome x={0} />
       </G>
       <Arcade x={195} arches={18} />

@@ -70,7 +70,7 @@ export function Arafat() {
       <Path d="M197 76V31l5 5v32h5v8z" fill="black" opacity={0.13} />
       <Mountain
         outline="M30 152l26-20 24-4 16-18 24-6 14-16 24-4 12-10h52l16 12 22 4 14 18 26 6 16 16 24 6 20 16z"
-        shadow="M222 74l16 12 22 4 14 18 26 6 16 16 24 6 20 16H250l-8-26-18-16zM176 140l8-13 16-2 10 15zM190 108l6-9 12 1 4 8zM70 148l8-10 12 1 5 9z"
+        shadow="M222 74l16 12 22 4 14 18 26 6 16 16 24 6 20 16H250l-8-26-18-16z"
       />
       <Pilgrims at={[...CLIMBERS, [214, 76], [250, 112], [284, 134], ...CROWD]} />
     </>
@@ -113,10 +113,9 @@ export function Mina() {
 export function Jamarat() {
   return (
     <>
-      <Wall from={-5} to={395} height={18} />
-      <Jamra x={66} scale={0.85} />
+      <Jamra x={62} scale={0.85} />
       <Jamra x={178} scale={1} />
-      <Jamra x={306} scale={1.15} />
+      <Jamra x={312} scale={1.15} />
       <Pilgrims at={FRONT_ROW} />
     </>
   );
