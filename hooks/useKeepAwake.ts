@@ -3,8 +3,8 @@ import { useInSight } from './useInSight';
 import { useServices } from './useServices';
 
 /** Keeps the display on while the screen is in sight. */
-export function useKeepAwake(): void {
+export function useKeepAwake(wanted = true): void {
   const { device } = useServices();
-  const inSight = useInSight();
-  useEffect(() => (inSight ? device.keepAwake() : undefined), [device, inSight]);
+  const awake = useInSight() && wanted;
+  useEffect(() => (awake ? device.keepAwake() : undefined), [device, awake]);
 }
