@@ -1,4 +1,4 @@
-/** As dialled inside Saudi Arabia. docs/operator-file.md has their sources. */
+/** As dialled inside Saudi Arabia. The operator confirms them before each release. */
 export const EMERGENCY_NUMBERS = [
   { service: 'emergency', number: '911', icon: 'alarm-light' },
   { service: 'ambulance', number: '997', icon: 'ambulance' },

@@ -73,12 +73,7 @@ export const ChecklistRow = memo(function ChecklistRow(props: ChecklistRowProps)
         onSubmitEditing={() => actions.addAfter(index)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[
-          styles.input,
-          paragraphStyle(text),
-          { maxHeight },
-          done && { color: secondary, textDecorationLine: 'line-through' },
-        ]}
+        style={[styles.input, paragraphStyle(text), { maxHeight }, done && { color: secondary }]}
       />
       <IconButton
         kind="plain"

@@ -1,13 +1,13 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { MINUTE_MS } from '../../constants/time';
 import { useFlushNotes } from '../../hooks/useFlushNotes';
+import { useNoteSearch } from '../../hooks/useNoteSearch';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import type { Note } from '../../utils/notes/note';
-import { searchNotes } from '../../utils/notes/searchNotes';
 import { dayAt } from '../../utils/time/calendarDay';
 import { Banner } from '../ui/Banner';
 import { List } from '../ui/List';
@@ -20,7 +20,7 @@ export const NoteList = memo(function NoteList({ notes, query, writeFailed }: No
   const { t } = useTranslation();
   const flush = useFlushNotes();
   const today = dayAt(useNow(MINUTE_MS), useServices().clock.zone());
-  const found = useMemo(() => searchNotes(notes, query), [notes, query]);
+  const found = useNoteSearch(notes, query);
 
   const failure = (
     <Banner

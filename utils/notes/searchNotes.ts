@@ -7,18 +7,17 @@ function plain(text: string): string {
   return toWesternDigits(fold(text)).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
 
-/** The text a second time without hyphens and apostrophes, so that "kuran" finds "Kur'an". */
-function searchable(text: string): string {
+/** As written, and without hyphens and apostrophes, so that "kuran" finds "Kur'an". */
+function spellings(text: string): string[] {
   const written = plain(text);
-  const joined = written.replace(/['-]/g, '');
-  return joined.length === written.length ? written : `${written}\n${joined}`;
+  return [written, written.replace(/['-]/g, '')];
 }
 
 /** An edit makes a new note object, so each version is folded once. */
 const foldedNotes = new WeakMap<Note, string>();
 
-function searchableNote(note: Note): string {
-  const text = foldedNotes.get(note) ?? searchable(`${note.title}\n${note.body}`);
+export function foldNote(note: Note): string {
+  const text = foldedNotes.get(note) ?? spellings(`${note.title}\n${note.body}`).join('\n');
   foldedNotes.set(note, text);
   return text;
 }
@@ -30,12 +29,13 @@ function searchWords(query: string): string[] {
 /** The notes that have every word of the query, in the title or the body. */
 export function searchNotes(notes: Note[], query: string): Note[] {
   const words = searchWords(query);
-  return notes.filter((note) => words.every((word) => searchableNote(note).includes(word)));
+  return notes.filter((note) => words.every((word) => foldNote(note).includes(word)));
 }
 
-/** The index of the first piece that has a word of the query, or 0 if none has. */
+/** Which of these lines or words is the first to have the query's first word, or 0 if none has. */
 export function firstMatch(pieces: string[], query: string): number {
-  const words = searchWords(query);
-  const index = pieces.findIndex((piece) => words.some((word) => searchable(piece).includes(word)));
-  return Math.max(0, index);
+  const [word] = searchWords(query);
+  if (!word) return 0;
+  const text = spellings(pieces.join('\n')).find((spelling) => spelling.includes(word)) ?? '';
+  return text.slice(0, text.indexOf(word)).split('\n').length - 1;
 }
