@@ -21,7 +21,7 @@ test('it gives the permissions, the next alert, the city and the last date', asy
     'Bildirim sesi: Açık',
     'Sıradaki uyarı: Öğle · 2 Şubat 13:23',
     'Şehir: İstanbul',
-    'Kurulu son gün: 9 Şubat',
+    'Son uyarı günü: 9 Şubat',
     expect.stringMatching(/^Telefon: Android · Refik \d/),
   ]);
 });
@@ -71,7 +71,7 @@ describe('the button of a fault', () => {
     );
     phone.services.notifications.schedule.mockRestore();
     await tap('Yeniden kur');
-    expect(screen.getByText('İstanbul için 9 Şubat gününe kadar kurulu')).toBeVisible();
+    expect(screen.getByText('İstanbul · 9 Şubat gününe kadar')).toBeVisible();
   });
 });
 

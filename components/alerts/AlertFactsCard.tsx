@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { useAlertStatus } from '../../hooks/useAlertStatus';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useNextAlert } from '../../hooks/useNextAlert';
@@ -6,7 +8,8 @@ import { usePlaceName, usePrayerTimes } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { dayAt } from '../../utils/time/calendarDay';
 import { formatClock, formatDay } from '../../utils/time/format';
-import { RowGroup } from '../ui/RowGroup';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
 import { Fact, OnOffFact } from './Fact';
 
 const SYSTEM_NAMES = { ios: 'iPhone', android: 'Android' };
@@ -24,10 +27,11 @@ export function AlertFactsCard() {
   const ifItWillRing = (value?: string) => (willRing && value ? value : t('alerts.status.none'));
 
   return (
-    <RowGroup>
+    <Card style={styles.card}>
       <OnOffFact label={t('alerts.status.permission')} on={report.permitted} />
       {system === 'android' && <OnOffFact label={t('alerts.status.exact')} on={report.exact} />}
       {report.permitted && <OnOffFact label={t('alerts.status.sound')} on={!report.muting} />}
+      <Divider />
       <Fact label={t('alerts.status.next')} value={ifItWillRing(next)} />
       <Fact label={t('alerts.status.city')} value={city} />
       <Fact label={t('alerts.status.until')} value={ifItWillRing(lastDate)} />
@@ -35,7 +39,7 @@ export function AlertFactsCard() {
         label={t('alerts.status.phone')}
         value={`${SYSTEM_NAMES[system]} · Refik ${appVersion}`}
       />
-    </RowGroup>
+    </Card>
   );
 }
 
@@ -50,3 +54,7 @@ function useNextAlertLabel(): string | undefined {
   const date = formatDay(dayAt(next.at, zone), 'dayMonth', language);
   return `${t(`common.prayers.${next.prayer}`)} · ${date} ${formatClock(next.at, zone)}`;
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+});

@@ -1,5 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlertFixes } from '../../hooks/useAlertFixes';
+import { useInSight } from '../../hooks/useInSight';
+import { useConfirm } from '../../hooks/useOverlays';
+import { useLargeText } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -9,6 +13,18 @@ export function InvitationCard() {
   const { t } = useTranslation();
   const { fix } = useAlertFixes();
   const { title, message, accept } = t('alerts.invitation', { returnObjects: true });
+  const confirm = useConfirm();
+  const inSight = useInSight();
+  // Large text pushes the card off the first screenful, so a dialog puts its question once.
+  const owesDialog = useRef(useLargeText());
+
+  useEffect(() => {
+    if (!inSight || !owesDialog.current) return;
+    owesDialog.current = false;
+    void confirm({ title, message, confirmLabel: accept }).then((agreed) => {
+      if (agreed) fix('permission');
+    });
+  });
 
   return (
     <Card aria-live="polite">

@@ -57,10 +57,10 @@ export const alerts: typeof turkish = {
   },
   quiet: {
     title: 'Quiet',
-    summary: 'For a while, in the mosque or on a flight',
+    summary: 'For the mosque or a flight',
     explanation: 'Alerts come without sound for this long. Then sound returns by itself.',
     hours: { 1: '1 hour', 3: '3 hours', 8: '8 hours' },
-    until: 'Alerts are quiet. Sound returns at {{time}}.',
+    until: 'Alerts are quiet until {{time}}',
     end: 'Turn sound on now',
   },
   invitation: {
@@ -99,7 +99,7 @@ export const alerts: typeof turkish = {
   status: {
     title: 'Alert status',
     ready: 'Alerts are ready',
-    readyUntil: 'Set for {{city}} until {{date}}',
+    readyUntil: '{{city}} · until {{date}}',
     checking: 'Setting alerts',
     allOff: 'Alerts are off',
     allOffDetail: 'Turn on the ones that you want in Prayer settings',

@@ -55,10 +55,10 @@ export const alerts = {
   },
   quiet: {
     title: 'Sessiz',
-    summary: 'Camide ya da uçakta, bir süreliğine',
+    summary: 'Cami ve uçak için',
     explanation: 'Uyarılar bu süre boyunca sessiz gelir. Süre dolunca ses kendiliğinden açılır.',
     hours: { 1: '1 saat', 3: '3 saat', 8: '8 saat' },
-    until: 'Uyarılar sessiz. Saat {{time}} olunca ses açılır.',
+    until: 'Uyarılar sessiz. Bitiş: {{time}}',
     end: 'Sesi şimdi aç',
   },
   invitation: {
@@ -98,7 +98,7 @@ export const alerts = {
   status: {
     title: 'Uyarı durumu',
     ready: 'Uyarılar hazır',
-    readyUntil: '{{city}} için {{date}} gününe kadar kurulu',
+    readyUntil: '{{city}} · {{date}} gününe kadar',
     checking: 'Uyarılar kuruluyor',
     allOff: 'Uyarılar kapalı',
     allOffDetail: 'Vakit ayarlarından istediğiniz vakti açın',
@@ -107,7 +107,7 @@ export const alerts = {
     sound: 'Bildirim sesi',
     next: 'Sıradaki uyarı',
     city: 'Şehir',
-    until: 'Kurulu son gün',
+    until: 'Son uyarı günü',
     phone: 'Telefon',
     none: 'Yok',
     hintTitle: 'Yine de çalmıyorsa',

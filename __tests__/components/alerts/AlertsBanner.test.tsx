@@ -12,6 +12,13 @@ test.each([
   expect(screen.queryByText(title)).toBeNull();
 });
 
+test('with large text, the invitation also comes as a dialog, and only once', async () => {
+  const phone = await openApp({ notifications: 'unasked', textScale: 2, guest: false });
+  await tap('Vazgeç');
+  await leaveAndReturn(phone);
+  expect(screen.getAllByText('Vakit girince haber verelim')).toHaveLength(1);
+});
+
 test('a refusal is not followed by another dialog on returning to the app', async () => {
   const phone = await openApp({ notifications: 'unasked', answer: 'denied' });
   await tap('Uyarıları aç');

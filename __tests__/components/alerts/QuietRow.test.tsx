@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createAdhanPhone, delivered, scheduled, stayAwayUntil } from '../../support/alerts';
 import { launch, leaveAndReturn, restart, tap } from '../../support/app';
 
-const NOTICE = 'Uyarılar sessiz. Saat 15:00 olunca ses açılır.';
+const NOTICE = 'Uyarılar sessiz. Bitiş: 15:00';
 
 let phone;
 

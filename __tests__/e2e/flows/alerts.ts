@@ -27,7 +27,18 @@ test('a fresh Android install is led through both permissions to alerts that are
   await app.tap('Uyarıları aç');
   await app.tap('İzin ver');
   await app.tap('Vakit ayarları');
-  await expect(app.text('İstanbul için 9 Şubat gününe kadar kurulu')).toBeVisible();
+  await expect(app.text('Uyarılar hazır')).toBeVisible();
+});
+
+test('at 200% text, the question about alerts is put where it cannot be missed', async ({
+  app,
+  page,
+}) => {
+  await app.install({ textScale: 2 });
+  await app.tap('Konumumu kullan');
+  await page.getByRole('dialog').getByRole('button', { name: 'Uyarıları aç' }).click();
+  await app.tap('Vakit ayarları');
+  await expect(app.text('Uyarılar hazır')).toBeVisible();
 });
 
 test('Save is in reach at 200% text on a 360-point screen', async ({ app, page }) => {
