@@ -22,8 +22,8 @@ export function QuranScreen() {
   function openOnlyMatch() {
     const [match, another] = searchSurahs(typed);
     if (!match || another) return;
-    const place = { surah: match.surah.number, verse: match.verse ?? 1 };
-    if (verseExists(place)) navigation.navigate('Surah', place);
+    const place = { surah: match.surah.number, verse: match.verse };
+    if (verseExists({ ...place, verse: place.verse ?? 1 })) navigation.navigate('Surah', place);
   }
 
   return (

@@ -5,14 +5,14 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { LightContext } from '../contexts/themeContext';
 import { useLight } from '../hooks/useTheme';
-import { findSurah, verseExists } from '../utils/quran/surahs';
+import { findSurah } from '../utils/quran/surahs';
 
 type SurahScreenProps = StaticScreenProps<{ surah: number; verse?: number }>;
 
 export function SurahScreen({ route }: SurahScreenProps) {
   const { t } = useTranslation();
   const light = useLight();
-  const { surah: number, verse = 1 } = route.params;
+  const { surah: number, verse } = route.params;
   const surah = findSurah(number);
 
   if (!surah) {
@@ -26,11 +26,7 @@ export function SurahScreen({ route }: SurahScreenProps) {
   return (
     // Dawn's browns suit parchment better than the day's greens.
     <LightContext value={light === 'day' ? 'dawn' : light}>
-      <Reader
-        key={`${number}:${verse}`}
-        surah={surah}
-        verse={verseExists({ surah: number, verse }) ? verse : 1}
-      />
+      <Reader key={number} surah={surah} verse={verse} />
     </LightContext>
   );
 }

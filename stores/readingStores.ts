@@ -33,7 +33,13 @@ export async function openReadingStore({ database }: StoreDeps) {
     await savedPosition.save(database, position);
   }
 
-  return { ...store, mark };
+  /** Where reading has got to in a surah, or else its first verse. */
+  function verseIn(surah: number): number {
+    const { position } = store.getState();
+    return position?.surah === surah ? position.verse : 1;
+  }
+
+  return { ...store, mark, verseIn };
 }
 
 export type ReadingStore = Awaited<ReturnType<typeof openReadingStore>>;

@@ -12,13 +12,13 @@ import { ReaderSettingsButton } from './ReaderSettingsButton';
 import { RecitationPlayer } from './RecitationPlayer';
 import { VerseList } from './VerseList';
 
-type ReaderProps = { surah: Surah; verse: number };
+type ReaderProps = { surah: Surah; verse?: number };
 
 export function Reader({ surah, verse }: ReaderProps) {
   const { page } = PARCHMENTS[useLight()];
   const { layoutKey } = useReaderType();
   const list: VerseListRef = useRef(null);
-  const currentVerse = useOpenSurah(surah.number, verse);
+  useOpenSurah(surah.number, verse);
   const { handlers, showRecited } = useVerseScrolling(surah.number, list);
 
   return (
@@ -29,7 +29,9 @@ export function Reader({ surah, verse }: ReaderProps) {
       scroll={false}
       footer={<RecitationPlayer surah={surah.number} onShow={showRecited} />}
     >
-      <VerseList key={layoutKey} listRef={list} surah={surah} openAt={currentVerse} {...handlers} />
+      {verse === undefined && (
+        <VerseList key={layoutKey} listRef={list} surah={surah} {...handlers} />
+      )}
     </Screen>
   );
 }

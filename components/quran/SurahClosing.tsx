@@ -5,8 +5,8 @@ import { SPACE } from '../../constants/layout';
 import { TANZIL_URL } from '../../constants/quran';
 import { useNeighbourSurahs } from '../../hooks/useNeighbourSurahs';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { surahName } from '../../utils/quran/surahs';
 import { Button } from '../ui/Button';
-import { SideBySide } from '../ui/SideBySide';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -15,15 +15,18 @@ type SurahClosingProps = { surah: number };
 export function SurahClosing({ surah }: SurahClosingProps) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { previous, next } = useNeighbourSurahs(surah);
+  const { next } = useNeighbourSurahs(surah);
   const credit = t('quran.credit', { meaning: meaning.credit });
 
   return (
     <View style={styles.closing}>
-      <SideBySide>
-        {!previous.disabled && <Button kind="outline" {...previous} />}
-        {!next.disabled && <Button kind="outline" {...next} />}
-      </SideBySide>
+      {!next.disabled && (
+        <Button
+          kind="outline"
+          label={`${next.label}: ${surahName(surah + 1)}`}
+          onPress={next.onPress}
+        />
+      )}
       <Touchable role="link" label={credit} onPress={() => void openLink(TANZIL_URL)}>
         <Text variant="secondary" ink="secondary" align="center">
           {credit}

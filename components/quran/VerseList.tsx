@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { useLanding } from '../../hooks/useLanding';
+import { useStores } from '../../hooks/useStores';
 import type { VerseListRef } from '../../hooks/useVerseScrolling';
 import type { Surah } from '../../utils/quran/surah';
 import { loadVerses, type ReaderVerse, withMeaningRuns } from '../../utils/quran/verses';
@@ -15,14 +16,14 @@ type VerseListProps = Pick<
   'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag'
 > & {
   surah: Surah;
-  /** Asked once, for the verse to open at. */
-  openAt: () => number;
   listRef: VerseListRef;
 };
 
-export function VerseList({ surah, openAt, listRef, ...scrolling }: VerseListProps) {
+/** It opens at the reading position. */
+export function VerseList({ surah, listRef, ...scrolling }: VerseListProps) {
   const verses = useMemo(() => withMeaningRuns(loadVerses(surah.number)), [surah]);
-  const [opening] = useState(openAt);
+  const { reading } = useStores();
+  const [opening] = useState(() => reading.verseIn(surah.number));
   const { landed, onLoad } = useLanding(listRef, opening);
   const [chosen, setChosen] = useState<ReaderVerse | null>(null);
 

@@ -22,6 +22,7 @@ export function HoldButton({ disabled, onHold, onRelease }: HoldButtonProps) {
       pressRetentionOffset={THUMB_DRIFT}
       onPressIn={onHold}
       onPressOut={onRelease}
+      onPress={onRelease}
       style={[styles.button, { backgroundColor: primary }]}
     >
       <Icon name="microphone" size="lg" ink="onPrimary" />

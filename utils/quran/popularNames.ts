@@ -5,6 +5,7 @@ export const POPULAR_NAMES: { surah: number; verse?: number; names: string[] }[]
   { surah: 2, verse: 285, names: ['Amenerrasulü'] },
   { surah: 9, names: ['Berae'] },
   { surah: 17, names: ['Beni İsrail'] },
+  { surah: 36, names: ['Yasin-i Şerif'] },
   { surah: 40, names: ['Gafir'] },
   { surah: 48, names: ['İnna Fetahna'] },
   { surah: 59, verse: 21, names: ['Lev Enzelna'] },

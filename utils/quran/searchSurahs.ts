@@ -9,7 +9,8 @@ export type SurahMatch = { surah: Surah; verse?: number };
 
 type Name = { match: SurahMatch; letters: string; consonants: string };
 
-const FILLER_WORDS = /\b(sure|suresi|surah|sura|ayet|ayeti|verse)\b|سورة/g;
+/** "Ayet" is no filler in Âyet-el Kürsî. */
+const FILLER_WORDS = /\b(sure|suresi|surah|ayet|ayeti|verse)\b(?!\W?[eu]l\b)|سورة/g;
 /** As in "Al-Baqarah" or "er Rahman", but not the start of Âl-i İmrân. */
 const ARTICLE = /^ *[ae](l|n|r|t|z|sh?|dh?)[- ](?!i\b|imr|$)/;
 

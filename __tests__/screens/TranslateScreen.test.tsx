@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { SAMPLE_SENTENCE } from '../../dev/samples/speech';
+import { followLink, openApp, pass, restart, tap } from '../support/app';
+import { report } from '../support/quran';
+import { pause, QUIET, speech } from '../support/speechLevels';
+import { holdAndSay, microphone, openTranslate, uploads } from '../support/translate';
+
+test('a held turn outlasts a long pause, and keeps its direction', async () => {
+  const phone = await openTranslate();
+  await holdAndSay(phone, [...speech(2, QUIET), ...pause(4, QUIET), ...speech(2, QUIET)]);
+  await holdAndSay(phone);
+  expect(uploads(phone)).toEqual(['tr>ar', 'tr>ar']);
+});
+
+test('holding the button in silence sends nothing and says so', async () => {
+  const phone = await openTranslate();
+  await holdAndSay(phone, pause(5, QUIET));
+  expect(uploads(phone)).toEqual([]);
+  expect(screen.getByText(/^Konuşma duyulmadı/)).toBeOnTheScreen();
+});
+
+test('a finger that lifted to answer the consent question opens no microphone', async () => {
+  expect(microphone(await openTranslate()).open).toBe(false);
+});
+
+test('without consent the microphone is not even asked for', async () => {
+  const phone = await openApp({ path: 'translate' });
+  await holdAndSay(phone, []);
+  await tap('Vazgeç');
+  expect(phone.world.getState().microphone).toBe('unasked');
+});
+
+test('a translation that arrives after leaving is not spoken', async () => {
+  const phone = await openTranslate();
+  phone.services.backend.server.delayMs = 3000;
+  await holdAndSay(phone);
+  await tap('Geri');
+  await pass(10_000);
+  expect([phone.services.audio.played, microphone(phone).filesKept]).toEqual([[], 0]);
+});
+
+test('the latest translation is played again without asking the server', async () => {
+  const phone = await openTranslate();
+  await holdAndSay(phone);
+  await report(phone, 'finished');
+  await tap('Sesli oku');
+  expect(phone.services.audio.played).toHaveLength(2);
+  expect(phone.services.backend.server.calls.filter(({ to }) => to === 'speak')).toHaveLength(1);
+});
+
+test('the transcript outlives a restart until it is cleared', async () => {
+  const phone = await openTranslate();
+  await holdAndSay(phone);
+  await restart(phone);
+  await followLink(phone, 'translate');
+  expect(screen.getByText(SAMPLE_SENTENCE.ar)).toBeOnTheScreen();
+
+  await tap('Çevirileri sil');
+  await tap('Sil');
+  expect(screen.queryByText(SAMPLE_SENTENCE.ar)).toBeNull();
+  expect(phone.disk.sqlite.exec('SELECT * FROM translations')).toEqual([]);
+});
+
+test('on a full disk the translation is shown, with a warning', async () => {
+  const phone = await openTranslate();
+  phone.disk.failWrites = true;
+  await holdAndSay(phone);
+  expect(screen.getByText(SAMPLE_SENTENCE.ar)).toBeOnTheScreen();
+  expect(screen.getByText(/^Kaydedilemedi/)).toBeOnTheScreen();
+});
+
+test('a translation is saved to notes in both languages', async () => {
+  const phone = await openTranslate();
+  await holdAndSay(phone);
+  await tap(/^Notlar/);
+  expect(phone.disk.sqlite.exec('SELECT body FROM notes')[0].values).toEqual([
+    [`${SAMPLE_SENTENCE.tr}\n\n${SAMPLE_SENTENCE.ar}`],
+  ]);
+});
+
+test.each([
+  [/^Urduca/, 'tr>ur'],
+  [/^Türkçe/, 'ar>tr'],
+])('choosing %s as the target translates %s', async (language, direction) => {
+  const phone = await openTranslate();
+  await tap('Çeviri dili: Arapça');
+  await tap(language, 'radio');
+  await holdAndSay(phone);
+  expect(uploads(phone)).toEqual([direction]);
+});
+
+test('with no connection a ready phrase can still be shown full screen', async () => {
+  await openApp({ path: 'translate', online: false });
+  expect(screen.getByRole('button', { name: 'Basılı tutup konuşun' })).toBeDisabled();
+  await tap(/^Hazır cümleler/);
+  await tap('En yakın eczane nerede?');
+  expect(screen.getByText('أين أقرب صيدلية؟')).toHaveStyle({ fontSize: 50 });
+});
