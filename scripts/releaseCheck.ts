@@ -1,12 +1,10 @@
-import { existsSync } from 'node:fs';
 import { MEDIA_FOLDER } from './media/madeIndex';
 import { releaseObstacles } from './release/releaseObstacles';
+import { loadEnvironment } from './support/environment';
 import { runCommand } from './support/runCommand';
 
 runCommand(() => {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-
-  const obstacles = releaseObstacles(process.env, MEDIA_FOLDER);
+  const obstacles = releaseObstacles(loadEnvironment(), MEDIA_FOLDER);
   if (obstacles.length > 0) {
     throw new Error(['Not ready for a store build:', ...obstacles].join('\n- '));
   }

@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 import { readMediaList } from '../../scripts/content/media';
 import { fullIndex } from '../../scripts/media/madeIndex';
 import { releaseObstacles } from '../../scripts/release/releaseObstacles';
@@ -53,4 +55,11 @@ test('media made from an earlier list is named', () => {
 
 test('one obstacle hides no other', () => {
   expect(releaseObstacles({}, scratchFolder()).join('\n')).toMatch(/OPERATOR_FILE.*MAPS.*adhan/s);
+});
+
+// Node reads everything from a byte-order mark to the first "=" as one name.
+test('the example settings lose nothing when saved on Windows', () => {
+  const clean = readFileSync('.env.example', 'utf8');
+
+  expect(parseEnv(`\uFEFF${clean.replaceAll('\n', '\r\n')}`)).toMatchObject(parseEnv(clean));
 });

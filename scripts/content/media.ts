@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { text, words } from './fields';
 import { checkPlaces } from './places';
 import { ContentError, readJson } from './readJson';
 
@@ -7,8 +8,8 @@ export const MEDIA_LIST = 'content/media.json';
 /** iOS plays its default tone in place of an alert sound of 30 seconds or more. */
 const LONGEST_CUT_SECONDS = 29;
 
-const text = z.string().trim().min(1, 'must not be empty');
-const seconds = z.number().nonnegative();
+const source = text.trim();
+const seconds = z.number('must be a number with no quotes, such as 27.5').nonnegative();
 
 const credit = z.strictObject({
   title: text,
@@ -18,7 +19,7 @@ const credit = z.strictObject({
 });
 
 const alertCut = z
-  .tuple([seconds, seconds])
+  .tuple([seconds, seconds], 'must be two numbers with decimal points, such as [0.5, 27.5]')
   .refine(([from, to]) => from < to, 'must end after it starts')
   .refine(
     ([from, to]) => Number((to - from).toFixed(3)) <= LONGEST_CUT_SECONDS,
@@ -29,9 +30,9 @@ const adhan = z
   .strictObject({
     // The id names an Android resource. The prefix keeps it apart from the app's other sounds.
     id: text.regex(/^adhan_[a-z0-9_]+$/, 'must be "adhan_" followed by a-z, 0-9 or _'),
-    name: z.strictObject({ tr: text, en: text }),
+    name: words,
     morning: z.boolean().default(false),
-    source: text,
+    source,
     alertCutSeconds: alertCut,
     stopFullAtSeconds: seconds.optional(),
     credit,
@@ -43,7 +44,7 @@ const adhan = z
 
 function mediaList(placeIds: string[]) {
   const placeId = text.refine((id) => placeIds.includes(id), 'is not the id of a holy place');
-  const photo = z.strictObject({ placeId, source: text, credit });
+  const photo = z.strictObject({ placeId, source, credit });
   return z.strictObject({ adhans: z.array(adhan), photos: z.array(photo) });
 }
 

@@ -21,15 +21,19 @@ function readText(file: string): string {
   }
 }
 
+/** Node gives a position for most slips, but not for the likeliest: a comma that ends a list. */
+function syntaxMistake(text: string, { message }: SyntaxError): string {
+  const position = Number(/at position (\d+)/.exec(message)?.[1] ?? text.search(/,\s*\]/));
+  const where = position < 0 ? '' : ` on line ${text.slice(0, position).split('\n').length}`;
+  const cause = message.replace(/\s+/g, ' ').replace(/ (in JSON|is not valid JSON).*/, '');
+  return `it is not valid JSON${where}: ${cause}`;
+}
+
 function parseJson(file: string, text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const cause = (error as SyntaxError).message.replace(
-      /at position (\d+).*/,
-      (_, position: string) => `on line ${text.slice(0, Number(position)).split('\n').length}`,
-    );
-    throw new ContentError(file, [`it is not valid JSON: ${cause.replace(/\s+/g, ' ')}`]);
+    throw new ContentError(file, [syntaxMistake(text, error as SyntaxError)]);
   }
 }
 

@@ -1,4 +1,4 @@
-export type Environment = Record<string, string | undefined>;
+import type { Environment } from '../support/environment';
 
 export type BuildSettings = {
   buildNumber: number;

@@ -2,8 +2,9 @@ import { checkContent } from '../content/checkContent';
 import { MEDIA_LIST, readMediaList } from '../content/media';
 import { fullIndex, readIndex } from '../media/madeIndex';
 import { readOperator } from '../operator/readOperator';
+import type { Environment } from '../support/environment';
 import { mistakesOf } from '../support/mistakesOf';
-import { type Environment, readBuildSettings } from './buildSettings';
+import { readBuildSettings } from './buildSettings';
 
 function checkSettings(env: Environment): void {
   const { appleTeamId, mapsKeys } = readBuildSettings(env);

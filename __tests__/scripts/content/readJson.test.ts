@@ -19,11 +19,13 @@ test.each([
 });
 
 test('a missing comma is reported with its line', () => {
-  expect(() => read('[\n{ "title": "a" }\n{ "title": "b" }\n]')).toThrow(/not valid JSON.* line 3/);
+  expect(() => read('[\n{ "title": "a" }\n{ "title": "b" }\n]')).toThrow(
+    'not valid JSON on line 3',
+  );
 });
 
-test('a comma after the last entry is reported in one line', () => {
-  expect(() => read('[\n{ "title": "a" },\n]')).toThrow(/^.*steps\.json: it is not valid JSON.*$/);
+test('a comma after the last entry is reported with its line', () => {
+  expect(() => read('[\n{ "title": "a" },\n]')).toThrow('not valid JSON on line 2');
 });
 
 test('a mistake names the file, the entry and the field', () => {
