@@ -25,7 +25,7 @@ export function FailureBanner({ failure, onRetry }: FailureBannerProps) {
   if (failure === 'codeRefused') {
     actions.unshift({
       label: t('online.enterNewCode'),
-      onPress: () => navigation.navigate('GuestCode' as never),
+      onPress: () => navigation.navigate('GuestCode'),
     });
   }
 

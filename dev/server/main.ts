@@ -21,7 +21,7 @@ express()
   .use(cors())
   .use('/recitation', recitationRouter())
   .use(api)
-  .listen(new URL(sampleOperator.apiUrl).port, (error) => {
+  .listen(Number(new URL(sampleOperator.apiUrl).port), process.env.HOST ?? 'localhost', (error) => {
     if (error) throw error;
     console.log(`The API with sample answers is at ${sampleOperator.apiUrl}`);
     console.log(`Test guest code: ${formatCode(TEST_CODE)}`);

@@ -1,10 +1,14 @@
 import EventSource from 'react-native-sse';
 import { answerEvent, END_OF_ANSWER } from '../../api/contract';
+import { SECOND_MS } from '../../constants/time';
 import type { Reply, StreamedQuestion } from '../backend';
 import type { Connection } from './connection';
 import { failedReply, readJson } from './replies';
 
 const XHR_LOADING = 3;
+
+/** Our server's reply begins with an event. One that does not is a page, such as a hotel's. */
+const FIRST_EVENT_MS = 5 * SECOND_MS;
 
 export function streamAnswer(
   { question, turns, onDelta }: StreamedQuestion,
@@ -19,13 +23,22 @@ export function streamAnswer(
     pollingInterval: 0,
     lineEndingCharacter: '\n',
   });
-  signal.addEventListener('abort', () => stream.close());
+  let firstEventDue: ReturnType<typeof setTimeout> | undefined;
+  signal.addEventListener('abort', () => {
+    clearTimeout(firstEventDue);
+    stream.close();
+  });
 
   // The library says nothing when a stream ends early, so that case is left to the idle limit.
   return new Promise((resolve) => {
     let answer = '';
 
+    stream.addEventListener('open', () => {
+      firstEventDue = setTimeout(() => resolve(failedReply(null)), FIRST_EVENT_MS);
+    });
+
     stream.addEventListener('message', ({ data }) => {
+      clearTimeout(firstEventDue);
       const event = answerEvent.safeParse(readJson(data ?? '')).data;
       if (event && 'delta' in event) {
         onProgress();
