@@ -17,7 +17,10 @@ export function useConsent(): () => Promise<boolean> {
       message: t('online.consent.message'),
       confirmLabel: t('online.consent.agree'),
     });
-    if (agreed) await write(consent.save({ given: true }));
-    return agreed;
+    if (!agreed) return false;
+    // It holds at once, or a second tap during the write would ask again.
+    consent.setState({ given: true });
+    void write(consent.save({ given: true }));
+    return true;
   }, [confirm, consent, t, write]);
 }

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Converter } from '../components/currency/Converter';
 import { PairCard } from '../components/currency/PairCard';
-import { RatesTimeCard } from '../components/currency/RatesTimeCard';
+import { RateCard } from '../components/currency/RateCard';
 import { FailureBanner } from '../components/online/FailureBanner';
+import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -15,7 +16,7 @@ export function CurrencyScreen() {
   const { t } = useTranslation();
   const { cache, refreshing, failure, retry } = useRates();
   const pair = useStore(useStores().currencyPair);
-  const title = t('features.Currency.title');
+  const title = t('features.Currency.short');
 
   if (!cache) {
     const state = failure ? 'unavailable' : 'loading';
@@ -37,10 +38,10 @@ export function CurrencyScreen() {
   const quote = quoteFor(pair, cache.rates);
   return (
     <Screen title={title}>
-      <Converter quote={quote} />
+      <Converter quote={quote} fetchedAt={Date.parse(cache.fetchedAt)} />
       <PairCard pair={quote} codes={Object.keys(cache.rates)} />
-      <RatesTimeCard rates={cache} />
-      {!refreshing && <FailureBanner failure={failure} onRetry={retry} />}
+      <RateCard quote={quote} publishedOn={cache.publishedOn} />
+      {failure === 'noConnection' ? <Banner icon="wifi-off" message={t('currency.offline')} /> : (!refreshing && <FailureBanner failure={failure} onRetry={retry} />)}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { osrmProvider } from '../api/providers/osrm';
 import { transcribeProvider } from '../api/providers/transcribe';
 import { toRefusal } from '../api/refusal';
 import { KAABA } from '../constants/holySites';
+import { runCommand } from './support/runCommand';
 
 const USAGE = 'Usage: npx tsx scripts/tryProviders.ts <folder> [<a file that should give no result>…]';
 
@@ -63,7 +64,4 @@ async function tryProviders([folder, ...refusals]: string[]): Promise<void> {
   server.close();
 }
 
-tryProviders(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(() => tryProviders(process.argv.slice(2)));

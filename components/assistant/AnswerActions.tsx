@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { useAddNote } from '../../hooks/useAddNote';
 import { useToast } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
-import { Chips } from '../ui/Chips';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 type AnswerActionsProps = { question: string; answer: string };
 
@@ -14,13 +18,26 @@ export function AnswerActions({ question, answer }: AnswerActionsProps) {
 
   const copy = () => void links.copy(answer).then(() => toast(t('common.copied')));
   const save = () => void addNote({ title: question, body: answer });
+  const actions = [
+    { label: t('common.copy'), icon: 'content-copy', onPress: copy },
+    { label: t('notes.saveTo'), icon: 'notebook-plus-outline', onPress: save },
+  ] as const;
 
   return (
-    <Chips
-      chips={[
-        { label: t('common.copy'), icon: 'content-copy', onPress: copy },
-        { label: t('notes.saveTo'), icon: 'notebook-plus-outline', onPress: save },
-      ]}
-    />
+    <View style={styles.actions}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Touchable key={icon} label={label} onPress={onPress} style={styles.action}>
+          <Icon name={icon} ink="primary" />
+          <Text variant="strong" ink="primary">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl, marginVertical: -SPACE.sm },
+  action: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+});

@@ -11,9 +11,9 @@ import { Text } from '../ui/Text';
 import { AnswerActions } from './AnswerActions';
 import { RulingsNotice } from './RulingsNotice';
 
-type AnswerBubbleProps = { answer: ChatMessage; question: string };
+type AnswerBubbleProps = { answer: ChatMessage; question: string; latest: boolean };
 
-export function AnswerBubble({ answer: { text, status }, question }: AnswerBubbleProps) {
+export function AnswerBubble({ answer: { text, status }, question, latest }: AnswerBubbleProps) {
   const { t } = useTranslation();
   const { primary } = usePalette();
 
@@ -38,8 +38,8 @@ export function AnswerBubble({ answer: { text, status }, question }: AnswerBubbl
         </View>
       ) : (
         <>
+          {latest && <RulingsNotice />}
           <Divider />
-          <RulingsNotice />
           <AnswerActions question={question} answer={text} />
         </>
       )}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CURRENCIES } from '../../constants/currencies';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLargeText, usePalette } from '../../hooks/useTheme';
+import { currencyName } from '../../utils/currency/currencies';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,7 +21,7 @@ export function CurrencyButton({ title, codes, value, onChange }: CurrencyButton
   const stacked = useLargeText();
   const language = useLanguage();
   const [picking, setPicking] = useState(false);
-  const name = CURRENCIES[value]?.[language] ?? value;
+  const name = currencyName(value, language);
 
   return (
     <>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CURRENCIES } from '../../constants/currencies';
 import { useLanguage } from '../../hooks/useLanguage';
-import { searchCurrencies } from '../../utils/currency/searchCurrencies';
+import { currencyName, searchCurrencies } from '../../utils/currency/currencies';
 import { Options } from '../ui/Options';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
@@ -22,8 +21,8 @@ export function CurrencyPicker({ title, codes, value, onChange, onClose }: Curre
   const [typed, setTyped] = useState('');
 
   const options = searchCurrencies(typed, codes).map((code) => {
-    const name = CURRENCIES[code]?.[language];
-    return { value: code, label: name ?? code, detail: name && code };
+    const name = currencyName(code, language);
+    return { value: code, label: name, detail: name === code ? undefined : code };
   });
 
   return (

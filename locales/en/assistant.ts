@@ -3,7 +3,7 @@ import type { assistant as turkish } from '../tr/assistant';
 export const assistant: typeof turkish = {
   empty: {
     title: 'Ask what is on your mind',
-    message: 'About Hajj, Umrah, prayer, supplication and the journey.',
+    message: 'Hajj, Umrah, prayer, supplication or travel.',
   },
   notice: "AI can be wrong. Confirm religious rulings with your group's guide.",
   suggested: 'You could ask',

@@ -15,6 +15,7 @@ export const currency: typeof turkish = {
   search: 'Find a currency',
   ratesFrom: 'Rates from {{day}} {{time}}',
   published: 'The reference rate of {{day}}. Exchange offices may differ.',
+  offline: 'No connection. The last saved rates are used.',
   loading: 'Getting the rates',
   unavailable: 'Rates unavailable',
   needsOneConnection: 'Once the rates have been fetched, the converter also works offline.',

@@ -13,6 +13,7 @@ export const currency = {
   search: 'Para birimi ara',
   ratesFrom: 'Kur zamanı: {{day}} {{time}}',
   published: '{{day}} tarihli gösterge kuru. Döviz bürolarında farklı olabilir.',
+  offline: 'Bağlantı yok. Son alınan kurlar kullanılıyor.',
   loading: 'Kurlar alınıyor',
   unavailable: 'Kurlar alınamadı',
   needsOneConnection: 'Kurlar bir kez alındıktan sonra çevirici internetsiz de çalışır.',

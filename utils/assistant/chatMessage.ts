@@ -1,5 +1,4 @@
 import { QUESTION_LIMIT, type Turn, TURN_LIMIT, TURNS_SENT } from '../../api/contract';
-import { startWithin } from '../text/characters';
 import type { Instant } from '../time/zone';
 
 export type ChatMessage = Turn & {
@@ -8,6 +7,8 @@ export type ChatMessage = Turn & {
   status: 'sent' | 'pending' | 'failed';
   createdAt: Instant;
 };
+
+const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
 
 export function isAskable(draft: string): boolean {
   const { length } = draft.trim();
@@ -21,7 +22,7 @@ export function recentTurns(messages: ChatMessage[]): Turn[] {
     .slice(-TURNS_SENT)
     .map(({ role, text }) => ({
       role,
-      text: text.length > TURN_LIMIT ? startWithin(text, TURN_LIMIT) : text,
+      text: text.slice(0, TURN_LIMIT).replace(HALF_AN_EMOJI, ''),
     }));
 }
 

@@ -3,7 +3,7 @@ import { scene } from '../support/scene';
 const amountField = (t) => t('currency.amount', { code: 'SAR' });
 const target = (t) => new RegExp(`^${t('currency.to')},`);
 
-scene('converter', { path: 'currency' }, ({ app, t }) => app.type(amountField(t), '100'));
+scene('converter', { path: 'currency' }, ({ app }) => app.tap('50'));
 
 scene('picker', { path: 'currency' }, ({ app, t }) => app.tap(target(t)));
 

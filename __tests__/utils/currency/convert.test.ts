@@ -1,5 +1,5 @@
 import { convert, formatRate, quoteFor, withCurrency } from '../../../utils/currency/convert';
-import { searchCurrencies } from '../../../utils/currency/searchCurrencies';
+import { searchCurrencies } from '../../../utils/currency/currencies';
 
 const RATES = { EUR: 0.2, GBP: 0.16, SAR: 1, THB: 9, TRY: 10 };
 

@@ -1,5 +1,10 @@
 import { CURRENCIES } from '../../constants/currencies';
+import type { Language } from '../../constants/languages';
 import { fold } from '../text/fold';
+
+export function currencyName(code: string, language: Language): string {
+  return CURRENCIES[code]?.[language] ?? code;
+}
 
 /** Currencies with a name are found by it in either language, and any other by its code. */
 export function searchCurrencies(query: string, codes: string[]): string[] {
