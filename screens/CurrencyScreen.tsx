@@ -41,7 +41,11 @@ export function CurrencyScreen() {
       <Converter quote={quote} fetchedAt={Date.parse(cache.fetchedAt)} />
       <PairCard pair={quote} codes={Object.keys(cache.rates)} />
       <RateCard quote={quote} publishedOn={cache.publishedOn} />
-      {failure === 'noConnection' ? <Banner icon="wifi-off" message={t('currency.offline')} /> : (!refreshing && <FailureBanner failure={failure} onRetry={retry} />)}
+      {failure === 'noConnection' ? (
+        <Banner icon="wifi-off" message={t('currency.offline')} />
+      ) : (
+        !refreshing && <FailureBanner failure={failure} onRetry={retry} />
+      )}
     </Screen>
   );
 }

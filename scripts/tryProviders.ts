@@ -13,7 +13,8 @@ import { toRefusal } from '../api/refusal';
 import { KAABA } from '../constants/holySites';
 import { runCommand } from './support/runCommand';
 
-const USAGE = 'Usage: npx tsx scripts/tryProviders.ts <folder> [<a file that should give no result>…]';
+const USAGE =
+  'Usage: npx tsx scripts/tryProviders.ts <folder> [<a file that should give no result>…]';
 
 /** An .http file is a whole response, as `curl -i` saves one. Any other file is a body alone. */
 function replay(recording: string, response: ServerResponse): void {
@@ -32,7 +33,10 @@ function callProviderOf(file: string, recording: string, url: string): Promise<u
         ? text(chat.answer({ question: 'Tavaf nedir?', turns: [] }, signal))
         : chat.translate({ text: 'Merhaba', srcLang: 'tr', tgtLang: 'ar' }, signal);
     case 'stt':
-      return transcribeProvider({ url }, 'recorded')({ audio: new Uint8Array(1), lang: 'tr' }, signal);
+      return transcribeProvider({ url }, 'recorded')(
+        { audio: new Uint8Array(1), lang: 'tr' },
+        signal,
+      );
     case 'search':
       return nominatimProvider(url)({ q: 'otel', lang: 'tr' }, signal);
     case 'routing':

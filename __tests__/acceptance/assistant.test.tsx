@@ -6,7 +6,8 @@ const QUESTION = 'Tavaf kaç şavttır?';
 const ANSWER = /^Bu bir örnek yanıttır/;
 const FAILED = 'Yanıt alınamadı';
 
-const questionsSent = (phone) => phone.services.backend.server.calls.filter(({ to }) => to === 'ask');
+const questionsSent = (phone) =>
+  phone.services.backend.server.calls.filter(({ to }) => to === 'ask');
 
 async function askFirstQuestion({ online = true, ...server } = {}) {
   const phone = await openApp({ path: 'assistant', online });
@@ -20,7 +21,8 @@ async function askFirstQuestion({ online = true, ...server } = {}) {
 describe('a question sent with no network', () => {
   test('is shown as failed, with its text and the reason', async () => {
     await askFirstQuestion({ online: false });
-    for (const words of [QUESTION, FAILED, 'Bağlantı yok']) expect(screen.getByText(words)).toBeVisible();
+    for (const words of [QUESTION, FAILED, 'Bağlantı yok'])
+      expect(screen.getByText(words)).toBeVisible();
   });
 
   test('is answered by a retry once online, and is not doubled', async () => {

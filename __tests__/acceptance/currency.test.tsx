@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../constants/time';
-import { followLink, leaveAndReturn, openApp, pass, restart, tap, turnKnobs, type } from '../support/app';
+import {
+  followLink,
+  leaveAndReturn,
+  openApp,
+  pass,
+  restart,
+  tap,
+  turnKnobs,
+  type,
+} from '../support/app';
 
 test('in flight mode, 100 SAR is converted with the cached rate, and its time is shown', async () => {
   const phone = await openApp({ language: 'en' });

@@ -13,7 +13,10 @@ describe('bad input', () => {
   ])('in the %s of a question is named', async (field, body) => {
     const reply = await (await startApi()).ask(body);
     expect(reply.status).toBe(400);
-    expect(reply.body).toEqual({ error: 'badInput', message: expect.stringMatching(`^${field}: .*expected`) });
+    expect(reply.body).toEqual({
+      error: 'badInput',
+      message: expect.stringMatching(`^${field}: .*expected`),
+    });
   });
 
   test.each([
@@ -26,13 +29,19 @@ describe('bad input', () => {
     ['/rates?base=XYZ', 'base'],
   ])('in %s is named', async (path, field) => {
     const reply = await (await startApi()).guest.get(path);
-    expect(reply).toMatchObject({ status: 400, body: { message: expect.stringMatching(`^${field}: `) } });
+    expect(reply).toMatchObject({
+      status: 400,
+      body: { message: expect.stringMatching(`^${field}: `) },
+    });
   });
 
-  test.each(['/assistant', '/speak', '/translate'])('as broken JSON to %s gets 400', async (path) => {
-    const { guest } = await startApi();
-    expect((await guest.post(path).type('json').send('{"question":')).status).toBe(400);
-  });
+  test.each(['/assistant', '/speak', '/translate'])(
+    'as broken JSON to %s gets 400',
+    async (path) => {
+      const { guest } = await startApi();
+      expect((await guest.post(path).type('json').send('{"question":')).status).toBe(400);
+    },
+  );
 
   test('does not include the longest question with the longest turns', async () => {
     const { ask } = await startApi();

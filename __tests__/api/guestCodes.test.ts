@@ -19,7 +19,10 @@ test.each([
   ['get', '/route?from=21.4,39.8&to=21.5,39.9'],
 ])('%s %s refuses a stranger, and calls no provider', async (method, path) => {
   const { stranger, received } = await startApiBefore(replying([]));
-  expect(await stranger[method](path)).toMatchObject({ status: 401, body: { error: 'codeRefused' } });
+  expect(await stranger[method](path)).toMatchObject({
+    status: 401,
+    body: { error: 'codeRefused' },
+  });
   expect(received).toEqual([]);
 });
 

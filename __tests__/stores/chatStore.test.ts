@@ -36,7 +36,10 @@ test('a question goes with the turns before it', async () => {
   const { calls, exchange } = await openChat();
   await exchange('Tavaf?', 'Yedi');
   await exchange(" Sa'y? ", 'Yine yedi');
-  expect(calls[1]).toMatchObject({ question: "Sa'y?", turns: [{ text: 'Tavaf?' }, { text: 'Yedi' }] });
+  expect(calls[1]).toMatchObject({
+    question: "Sa'y?",
+    turns: [{ text: 'Tavaf?' }, { text: 'Yedi' }],
+  });
 });
 
 test('a double tap asks once', async () => {

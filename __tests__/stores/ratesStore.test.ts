@@ -10,7 +10,12 @@ async function enterCode(knobs = {}) {
   const session = await openSession(phone);
   await session.stores.access.enter(TEST_CODE);
   await pass();
-  return { ...phone, ...session, rates: session.stores.rates, server: phone.services.backend.server };
+  return {
+    ...phone,
+    ...session,
+    rates: session.stores.rates,
+    server: phone.services.backend.server,
+  };
 }
 
 test('nothing is fetched before there is a guest code', async () => {

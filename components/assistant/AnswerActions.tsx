@@ -38,6 +38,11 @@ export function AnswerActions({ question, answer }: AnswerActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl, marginVertical: -SPACE.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.xxl,
+    marginVertical: -SPACE.sm,
+  },
   action: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

@@ -32,7 +32,11 @@ export function Conversation() {
       item.role === 'user' ? (
         <QuestionBubble question={item} failure={item === messages.at(-1) ? failure : null} />
       ) : (
-        <AnswerBubble answer={item} question={messages[index - 1]?.text ?? ''} latest={item === messages.at(-1)} />
+        <AnswerBubble
+          answer={item}
+          question={messages[index - 1]?.text ?? ''}
+          latest={item === messages.at(-1)}
+        />
       ),
     [failure, messages],
   );

@@ -17,7 +17,9 @@ export function RateCard({ quote: { from, to, rate }, publishedOn }: RateCardPro
       <Row
         icon="bank"
         title={`1 ${from} = ${formatRate(rate, language)}\u00a0${to}`}
-        subtitle={t('currency.published', { day: formatDay(publishedOn, 'dayMonthYear', language) })}
+        subtitle={t('currency.published', {
+          day: formatDay(publishedOn, 'dayMonthYear', language),
+        })}
       />
     </Card>
   );

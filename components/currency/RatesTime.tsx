@@ -5,10 +5,10 @@ import { SHADE_ON_GRADIENT } from '../../constants/palettes';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
+import { useLargeText } from '../../hooks/useTheme';
 import { dayAt } from '../../utils/time/calendarDay';
 import { formatClock, formatDay } from '../../utils/time/format';
 import type { Instant } from '../../utils/time/zone';
-import { useLargeText } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
 type RatesTimeProps = { fetchedAt: Instant };

@@ -88,7 +88,10 @@ test("the server's instructions come first, and the question stays out of them",
 });
 
 test('turns start with the user and then alternate', async () => {
-  const turns = ['assistant', 'user', 'assistant', 'user'].map((role, index) => ({ role, text: `${index}` }));
+  const turns = ['assistant', 'user', 'assistant', 'user'].map((role, index) => ({
+    role,
+    text: `${index}`,
+  }));
   expect((await promptFor({ question: '4', turns })).slice(1)).toEqual([
     { role: 'user', content: '1' },
     { role: 'assistant', content: '2' },

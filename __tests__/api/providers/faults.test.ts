@@ -36,7 +36,9 @@ describe.each(['ask', 'translate', 'speak', 'rates', 'places', 'route'])('%s', (
   test('passes on nothing about the pilgrim', async () => {
     const api = await startApiBefore(replying([]));
     await api[call]().set({ 'X-Forwarded-For': '192.0.2.7', 'User-Agent': 'Phone/4711' });
-    expect(JSON.stringify(api.received)).not.toMatch(new RegExp(`${TEST_CODE}|192.0.2.7|(Phone/|take-)4711`));
+    expect(JSON.stringify(api.received)).not.toMatch(
+      new RegExp(`${TEST_CODE}|192.0.2.7|(Phone/|take-)4711`),
+    );
     expect(api.received[0].headers).not.toHaveProperty('authorization');
   });
 });

@@ -37,7 +37,10 @@ describe('a place search', () => {
 
 describe('a walking route', () => {
   function walk(metresOffThePaths) {
-    const coordinates = [[39.8262, 21.4225], [39.83, 21.417]];
+    const coordinates = [
+      [39.8262, 21.4225],
+      [39.83, 21.417],
+    ];
     return replying({
       code: 'Ok',
       waypoints: [{ distance: 3 }, { distance: metresOffThePaths }],
@@ -55,7 +58,10 @@ describe('a walking route', () => {
 
   test('comes back in latitude and longitude, metres and seconds', async () => {
     expect((await (await startApiBefore(walk(20))).route()).body).toEqual({
-      points: [{ lat: 21.4225, lon: 39.8262 }, { lat: 21.417, lon: 39.83 }],
+      points: [
+        { lat: 21.4225, lon: 39.8262 },
+        { lat: 21.417, lon: 39.83 },
+      ],
       distanceM: 812,
       durationS: 591,
     });

@@ -46,10 +46,13 @@ describe('a translation', () => {
     expect(received).toHaveLength(1);
   });
 
-  test.each(['Teşekkürler', '50', 'Çantamı izlediğiniz için teşekkürler'])('takes "%s" for speech', async (heard) => {
-    const { translate } = await startApiBefore(hearing(heard));
-    expect((await translate()).body.srcText).toBe(heard);
-  });
+  test.each(['Teşekkürler', '50', 'Çantamı izlediğiniz için teşekkürler'])(
+    'takes "%s" for speech',
+    async (heard) => {
+      const { translate } = await startApiBefore(hearing(heard));
+      expect((await translate()).body.srcText).toBe(heard);
+    },
+  );
 
   test.each([
     ['is empty', translating(null), 'failed'],
@@ -60,7 +63,10 @@ describe('a translation', () => {
   });
 
   test('whose second half hangs runs out of time', async () => {
-    const { translate } = await startApiBefore(hearing('Merhaba', () => {}), { patienceMs: 300 });
+    const { translate } = await startApiBefore(
+      hearing('Merhaba', () => {}),
+      { patienceMs: 300 },
+    );
     expect((await translate()).status).toBe(504);
   });
 });

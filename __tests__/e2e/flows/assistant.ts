@@ -33,6 +33,9 @@ test('a long conversation follows its answers, and reopens at its end', async ({
   await ask(app, 'Son soru');
   await expect(app.control('Tekrar dene')).toBeInViewport({ ratio: 1 });
 
+  // Writes keep their order, so once the note is saved the conversation is too.
+  await app.tap('Notlara kaydet');
+  await expect(app.text('Notlarınıza eklendi')).toBeVisible();
   await page.reload();
   await expect(app.text('Son soru')).toBeInViewport();
 });

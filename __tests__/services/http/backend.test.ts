@@ -22,7 +22,8 @@ const onDelta = jest.fn();
 const CALLS = {
   checkCode: (caller = guest) => backend.checkCode(caller),
   ask: (caller = guest) => backend.ask({ question: 'Kaç şavt?', turns: [], onDelta }, caller),
-  translate: (caller = guest) => backend.translate({ audio: AUDIO, srcLang: 'tr', tgtLang: 'ar' }, caller),
+  translate: (caller = guest) =>
+    backend.translate({ audio: AUDIO, srcLang: 'tr', tgtLang: 'ar' }, caller),
   speak: (caller = guest) => backend.speak({ text: 'شكرا', lang: 'ar' }, caller),
   rates: (caller = guest) => backend.rates({ base: 'SAR' }, caller),
 };
@@ -34,7 +35,8 @@ const failed = (failure) => ({ ok: false, failure });
 const native = (event, ...values) => RCTNetworking.emit(event, [1, ...values]);
 
 function sent() {
-  const [method, , url, headers, body, type, , , , cookies] = RCTNetworking.sendRequest.mock.lastCall;
+  const [method, , url, headers, body, type, , , , cookies] =
+    RCTNetworking.sendRequest.mock.lastCall;
   return { method, url, headers, body, type, cookies };
 }
 

@@ -1,7 +1,9 @@
 import { passagesOf, withoutMarkdown } from '../../../utils/assistant/answerText';
 
 test('headings, bold and bullets become plain text', () => {
-  expect(withoutMarkdown('## İhram\n* **Niyet** edin\n- 2 * 7 şavt\n')).toBe('İhram\n• Niyet edin\n• 2 * 7 şavt');
+  expect(withoutMarkdown('## İhram\n* **Niyet** edin\n- 2 * 7 şavt\n')).toBe(
+    'İhram\n• Niyet edin\n• 2 * 7 şavt',
+  );
 });
 
 test('an Arabic line stands apart, and the lines of a list stay together', () => {

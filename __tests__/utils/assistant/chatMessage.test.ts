@@ -10,7 +10,9 @@ test('only the last ten turns are sent, with no ids', () => {
 });
 
 test('a question that got no answer is left out', () => {
-  expect(recentTurns([message('a', 'user', 'failed'), message('b')])).toEqual([{ role: 'user', text: 'b' }]);
+  expect(recentTurns([message('a', 'user', 'failed'), message('b')])).toEqual([
+    { role: 'user', text: 'b' },
+  ]);
 });
 
 test('a very long answer does not make the next question too large for the API', () => {
