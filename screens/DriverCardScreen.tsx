@@ -9,6 +9,7 @@ import { Text } from '../components/ui/Text';
 import { useHotel } from '../hooks/useHotel';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useServices } from '../hooks/useServices';
+import { useLargeText } from '../hooks/useTheme';
 
 const PLEASE_TAKE_ME = 'من فضلك، أوصلني إلى هذا الفندق';
 
@@ -17,13 +18,15 @@ export function DriverCardScreen() {
   const { t } = useTranslation();
   const { operator } = useServices();
   const hotel = useHotel();
+  // The driver reads the plea, so the pilgrim's large text must not let it push the name away.
+  const pleaZoom = useLargeText() ? 0.9 : 1.35;
   useKeepAwake();
   if (!hotel) return <NoHotel />;
 
   return (
-    <Screen title={t('hotel.driver.title')}>
+    <Screen title={t('hotel.driver.card')}>
       <Hero>
-        <ArabicText ink="onGradient" align="center" zoom={1.45}>
+        <ArabicText ink="onGradient" align="center" zoom={pleaZoom}>
           {PLEASE_TAKE_ME}
         </ArabicText>
         <Text variant="secondary" ink="goldOnGradient" align="center">
@@ -31,7 +34,7 @@ export function DriverCardScreen() {
         </Text>
       </Hero>
       <RowGroup>
-        <Text variant="title" zoom={1.15} align="center">
+        <Text variant="title" align="center">
           {hotel.name}
         </Text>
         {!!hotel.addressText && <DriverLine kind="address" value={hotel.addressText} />}

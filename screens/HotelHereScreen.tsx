@@ -27,7 +27,7 @@ export function HotelHereScreen() {
 
   if (!fix) {
     return (
-      <Screen title={t('hotel.here.title')}>
+      <Screen title={t('hotel.spot')}>
         <NoFix position={position} />
       </Screen>
     );
@@ -56,7 +56,7 @@ export function HotelHereScreen() {
 
   return (
     <Screen
-      title={t('hotel.here.title')}
+      title={t('hotel.spot')}
       footer={<Button icon="check" label={t('hotel.itIsHere')} onPress={() => void take(fix)} />}
     >
       {isRough(fix) ? <RoughFixBanner fix={fix} /> : found}

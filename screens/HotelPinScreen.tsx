@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { MapCard } from '../components/map/MapCard';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
@@ -12,6 +13,7 @@ import { KAABA, PROPHETS_MOSQUE } from '../constants/holySites';
 import { useChooseHotelSpot } from '../hooks/useChooseHotelSpot';
 import { useLastPosition } from '../hooks/useLastPosition';
 import { useMapAvailable } from '../hooks/useMapAvailable';
+import { useStores } from '../hooks/useStores';
 import type { Coordinates } from '../utils/geo/coordinates';
 import { spotIn } from '../utils/hotel/spot';
 
@@ -21,14 +23,23 @@ export function HotelPinScreen({ route }: HotelPinScreenProps) {
   const { t } = useTranslation();
   const hasMap = useMapAvailable();
   const lastPosition = useLastPosition();
+  const locationAllowed = useStore(useStores().place, (place) => place.permission === 'granted');
   const choose = useChooseHotelSpot();
   const [pin, setPin] = useState<Coordinates | undefined>(() => spotIn(route.params));
   const [view, setView] = useState({ centre: pin ?? lastPosition, jumps: 0 });
   const jumpTo = (centre: Coordinates) => setView({ centre, jumps: view.jumps + 1 });
 
+  if (!hasMap) {
+    return (
+      <Screen title={t('hotel.spot')}>
+        <EmptyState title={t('hotel.pin.noMap.title')} message={t('hotel.pin.noMap.message')} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
-      title={t('hotel.pin.title')}
+      title={t('hotel.spot')}
       footer={
         <Button
           icon="check"
@@ -38,29 +49,22 @@ export function HotelPinScreen({ route }: HotelPinScreenProps) {
         />
       }
     >
-      {hasMap ? (
-        <Card>
-          <Text>{t('hotel.pin.hint')}</Text>
-          <Chips
-            chips={[
-              { label: t('hotel.pin.mecca'), icon: 'cube', onPress: () => jumpTo(KAABA) },
-              {
-                label: t('hotel.pin.medina'),
-                icon: 'mosque',
-                onPress: () => jumpTo(PROPHETS_MOSQUE),
-              },
-            ]}
-          />
-        </Card>
-      ) : (
-        <EmptyState title={t('hotel.pin.noMap.title')} message={t('hotel.pin.noMap.message')} />
-      )}
+      <Card>
+        <Text>{t('hotel.pin.hint')}</Text>
+      </Card>
       <MapCard
         key={view.jumps}
         label={t('hotel.pin.map')}
         around={[view.centre]}
         pin={pin}
+        showsPosition={locationAllowed}
         onPick={setPin}
+      />
+      <Chips
+        chips={[
+          { label: t('hotel.pin.mecca'), icon: 'cube', onPress: () => jumpTo(KAABA) },
+          { label: t('hotel.pin.medina'), icon: 'mosque', onPress: () => jumpTo(PROPHETS_MOSQUE) },
+        ]}
       />
     </Screen>
   );

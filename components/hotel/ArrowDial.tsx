@@ -63,5 +63,5 @@ export function ArrowDial({ bearing, heading, isTrusted }: ArrowDialProps) {
 }
 
 const styles = StyleSheet.create({
-  dial: { width: 220, height: 220, overflow: 'hidden' },
+  dial: { width: '78%', maxWidth: 300, aspectRatio: 1, overflow: 'hidden' },
 });

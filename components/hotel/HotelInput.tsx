@@ -4,7 +4,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 import { HOTEL_LIMITS, type HotelField, type HotelProblems } from '../../utils/hotel/hotel';
 import { TextField } from '../ui/TextField';
 
-/** Rooms and gates can have letters, so they keep the full keyboard. */
+/** Rooms and gates can have letters, so neither gets a number pad. */
 const KEYBOARDS: Record<HotelField, TextInputProps> = {
   name: { autoCapitalize: 'words' },
   room: { autoCapitalize: 'characters', keyboardType: 'numbers-and-punctuation' },

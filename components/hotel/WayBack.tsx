@@ -7,13 +7,12 @@ import { useWalkingRoute } from '../../hooks/useWalkingRoute';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { hasArrived } from '../../utils/hotel/wayBack';
 import { directionsLink } from '../../utils/geo/directionsLink';
-import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
+import { Arrival } from './Arrival';
 import { DriverCardRow } from './DriverCardRow';
 import { Guidance } from './Guidance';
-import { HotelHero } from './HotelHero';
 import { NoFix } from './NoFix';
 
 type WayBackProps = { hotel: Hotel };
@@ -32,12 +31,7 @@ export function WayBack({ hotel }: WayBackProps) {
     <>
       {!fix && <NoFix position={position} />}
       {fix && !arrived && <Guidance hotel={hotel} fix={fix} walking={walking} />}
-      {arrived && (
-        <>
-          <EmptyState title={t('hotel.arrived.title')} message={t('hotel.arrived.message')} />
-          <HotelHero hotel={hotel} />
-        </>
-      )}
+      {arrived && <Arrival hotel={hotel} />}
       <RowGroup>
         <DriverCardRow />
         <Row

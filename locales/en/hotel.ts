@@ -9,10 +9,11 @@ export const hotel: typeof turkish = {
   map: 'The hotel on the map',
   mapDataCredit: 'Data: © OpenStreetMap contributors',
   takeMeThere: 'Take me there',
+  spot: 'Where is it?',
   itIsHere: 'My hotel is here',
   empty: {
     title: 'Save your hotel',
-    message: 'Save it once, and one tap shows the way back, even with no internet.',
+    message: 'One tap then shows the way back, even with no internet.',
   },
   sources: {
     here: { title: 'I am at the hotel now', hint: 'Needs no internet' },
@@ -49,12 +50,10 @@ export const hotel: typeof turkish = {
     wait: 'I will wait',
   },
   here: {
-    title: 'Hotel position',
     found: 'Position found',
     accuracy: 'It is good to about {{distance}}. Confirm if you are at the hotel.',
   },
   pin: {
-    title: 'Pick on the map',
     hint: 'Tap where your hotel is on the map.',
     map: 'Map for picking the hotel',
     mecca: 'Mecca',
@@ -133,6 +132,7 @@ export const hotel: typeof turkish = {
   driver: {
     title: 'Show a driver',
     hint: 'A card in Arabic for a taxi driver or an officer',
+    card: 'Hotel card',
     plea: 'Please take me to this hotel',
     labels: {
       address: 'Address',

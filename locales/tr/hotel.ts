@@ -7,10 +7,11 @@ export const hotel = {
   map: 'Otelin haritadaki yeri',
   mapDataCredit: 'Veriler: © OpenStreetMap katkıcıları',
   takeMeThere: 'Beni otele götür',
+  spot: 'Otelin yeri',
   itIsHere: 'Otelim burada',
   empty: {
     title: 'Otelinizi kaydedin',
-    message: 'Bir kez kaydedin; internetiniz olmasa da tek dokunuşla otelinizin yönünü bulun.',
+    message: 'İnternet olmasa da tek dokunuşla yönünü bulun.',
   },
   sources: {
     here: { title: 'Şu an oteldeyim', hint: 'İnternet gerekmez' },
@@ -46,12 +47,10 @@ export const hotel = {
     wait: 'Bekleyeceğim',
   },
   here: {
-    title: 'Otelin yeri',
     found: 'Konumunuz bulundu',
     accuracy: 'Yanılma payı yaklaşık {{distance}}. Oteldeyseniz onaylayın.',
   },
   pin: {
-    title: 'Haritadan seç',
     hint: 'Haritada otelinizin yerine dokunun.',
     map: 'Otelin yerini seçeceğiniz harita',
     mecca: 'Mekke',
@@ -126,6 +125,7 @@ export const hotel = {
   driver: {
     title: 'Şoföre göster',
     hint: 'Taksici veya görevli için Arapça kart',
+    card: 'Otel kartı',
     plea: 'Lütfen beni bu otele götürün',
     labels: {
       address: 'Adres',

@@ -27,10 +27,18 @@ scene('form', IN_MECCA, async ({ app, t }) => {
 
 scene('card', IN_MECCA, saveHotel);
 
-scene('card-from-medina', IN_MECCA, async ({ app, t }) => {
+scene('card-from-medina', IN_MECCA, async ({ app, page, t }) => {
   await saveHotel({ app, t });
   await app.leaveAndReturn(SPOTS.medina);
   await app.control(t('hotel.far.saveNew')).waitFor();
+  await page.getByRole('status').waitFor();
+  await page.getByRole('status').waitFor({ state: 'detached' });
+});
+
+scene('arrived', IN_MECCA, async ({ app, t }) => {
+  await saveHotel({ app, t });
+  await app.turnKnobs({ lat: 21.4168, lon: 39.8299 });
+  await app.tap(t('hotel.takeMeThere'));
 });
 
 scene('route', IN_MECCA, async ({ app, page, t }) => {

@@ -19,25 +19,28 @@ export function Marks({ camera, palette, pin, route, position }: MarksProps) {
     const { x, y } = camera.pointOf(place);
     return `${x},${y}`;
   }
-  const courtyard = (
-    <Circle
-      r={Math.max(14, COURTYARD_DEGREES * camera.scale)}
-      fill={palette.scene.walls}
-      stroke={palette.scene.arches}
-      strokeWidth={2}
-    />
-  );
+  const mosqueScale = Math.max(0.3, (COURTYARD_DEGREES * camera.scale) / 50);
+  const { walls, arches, dome } = palette.scene;
 
   return (
     <>
-      <G transform={`translate(${at(KAABA)})`}>
-        {courtyard}
-        <Rect x={-8} y={-8} width={16} height={16} rx={2} fill={KAABA_COLORS.front} />
+      <G transform={`translate(${at(KAABA)}) scale(${mosqueScale})`}>
+        <G fill={walls} stroke={arches} strokeWidth={0.5}>
+          <Circle r={50} strokeWidth={1.5} />
+          <Circle r={45} strokeWidth={3} strokeDasharray="3 2.89" />
+          {[33, 25, 17].map((radius) => (
+            <Circle key={radius} r={radius} />
+          ))}
+        </G>
+        <Rect x={-8} y={-8} width={16} height={16} rx={1} fill={KAABA_COLORS.front} />
         <Rect x={-8} y={-4} width={16} height={2.5} fill={KAABA_COLORS.gold} />
       </G>
-      <G transform={`translate(${at(PROPHETS_MOSQUE)})`}>
-        {courtyard}
-        <Path d="M-9 7C-11-3-4-6 0-10C4-6 11-3 9 7Z" fill={palette.scene.dome} />
+      <G transform={`translate(${at(PROPHETS_MOSQUE)}) scale(${mosqueScale})`}>
+        <G fill={walls} stroke={arches}>
+          <Rect x={-50} y={-42} width={100} height={84} rx={4} strokeWidth={1.5} />
+          <Rect x={-44} y={-36} width={88} height={72} strokeWidth={3} strokeDasharray="3 2" />
+        </G>
+        <Path d="M-13 11C-16-4-6-9 0-15C6-9 16-4 13 11Z" fill={dome} />
       </G>
       {route && (
         <Polyline
