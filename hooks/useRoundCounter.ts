@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUNDS } from '../constants/rites';
 import { SECOND_MS } from '../constants/time';
 import { progressOf } from '../utils/guide/progress';
 import { useProgress } from './useGuide';
-import { useInSight } from './useInSight';
+import { useKeepAwake } from './useKeepAwake';
 import { useConfirm } from './useOverlays';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
@@ -14,15 +14,14 @@ const SLIP_MS = 15 * SECOND_MS;
 
 export function useRoundCounter(key: string) {
   const { t } = useTranslation();
-  const { clock, device, haptics } = useServices();
+  const { clock, haptics } = useServices();
   const { guide } = useStores();
   const confirm = useConfirm();
   const { rounds, done } = useProgress((progress) => progressOf(progress, key));
   const lastTapAt = useRef(-Infinity);
   const [tappedTwice, setTappedTwice] = useState(false);
 
-  const needsScreen = useInSight() && !done;
-  useEffect(() => (needsScreen ? device.keepAwake() : undefined), [device, needsScreen]);
+  useKeepAwake(!done);
 
   function count() {
     // Read from the store, because two taps can come before the next render.

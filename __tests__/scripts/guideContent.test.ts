@@ -1,20 +1,16 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { checkGuide } from '../../scripts/content/guide';
 import { wordingMistakes } from '../../scripts/content/wording';
 import { bundledGuide } from '../../utils/guide/content';
+import { scratchFolder } from '../support/scratch';
 
 function checkAfterRewriting(name, rewrite) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'guide-'));
-  try {
-    cpSync('content/guide', folder, { recursive: true });
-    const file = path.join(folder, name);
-    writeFileSync(file, rewrite(readFileSync(file, 'utf8')));
-    return checkGuide(folder);
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
+  const folder = scratchFolder();
+  cpSync('content/guide', folder, { recursive: true });
+  const file = path.join(folder, name);
+  writeFileSync(file, rewrite(readFileSync(file, 'utf8')));
+  return checkGuide(folder);
 }
 
 test('the build checks exactly what the app loads', () => {

@@ -80,7 +80,7 @@ export const guide: typeof turkish = {
     round: 'You are on round {{round}}.',
     allDone: 'All seven are done.',
     markedDone: 'You have marked this step as done.',
-    tappedTwice: 'Two rounds were counted in a row. If that was a slip, tap Undo.',
+    tappedTwice: 'Two rounds were counted in a row.\nIf that was a slip, tap Undo.',
     undo: 'Undo',
     reset: 'Reset',
   },
@@ -116,7 +116,7 @@ export const guide: typeof turkish = {
       'The prohibitions begin with the intention and the talbiya, and end with the haircut at its proper time. In Hajj, marital relations also wait for the ziyarah tawaf.',
   },
   arefe: {
-    title: 'Day of Arafah: Hajj pilgrims join prayers',
+    title: 'Prayers on the Day of Arafah',
     arafat: 'Hajj pilgrims pray Dhuhr and Asr together at Arafat, at Dhuhr time.',
     muzdalifah: 'Hajj pilgrims pray Maghrib and Isha together at Muzdalifah, at Isha time.',
     followGuide: "Follow your group's religious guide.",

@@ -71,7 +71,7 @@ export const guide = {
     round: '{{round}}. şavttasınız.',
     allDone: 'Yedi şavt tamam.',
     markedDone: 'Bu adımı tamamladığınızı işaretlediniz.',
-    tappedTwice: 'Art arda iki şavt sayıldı. Yanlışlıkla olduysa geri alın.',
+    tappedTwice: 'Art arda iki şavt sayıldı.\nYanlışlıkla olduysa geri alın.',
     undo: 'Geri al',
     reset: 'Sıfırla',
   },
@@ -107,7 +107,7 @@ export const guide = {
       'Yasaklar niyet ve telbiyeyle başlar, vaktinde yapılan tıraşla biter. Hacda eşler arası ilişki için ziyaret tavafının da yapılmış olması gerekir.',
   },
   arefe: {
-    title: 'Arefe: hacılar namazları birleştirir',
+    title: 'Arefe günü namazları',
     arafat: "Hacılar Öğle ile İkindi'yi Arafat'ta, Öğle vaktinde birlikte kılar.",
     muzdalifah: "Hacılar Akşam ile Yatsı'yı Müzdelife'de, Yatsı vaktinde birlikte kılar.",
     followGuide: 'Kafilenizin din görevlisine uyun.',

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { COUNTERS, PROGRAMMES, RULINGS } from '../../constants/rites';
 import type { Passage, StepEntry, Words } from '../../utils/guide/content';
+import { id, text, words } from './fields';
 
-const text = z.string('is missing, or is not text in quotes').regex(/\S/, 'must not be empty');
-const id = z.string().regex(/^[a-z0-9-]+$/, 'may hold only a-z, 0-9 and -');
 const count = z.int().positive();
-const words = z.strictObject({ tr: text, en: text }, 'needs "tr" and "en", and nothing else');
 
 function nameAmong(names: string[], what: string) {
   return z.string().refine((name) => names.includes(name), {
