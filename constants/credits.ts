@@ -1,7 +1,7 @@
 import meaning from '../assets/quran/meaning.json';
 import { TANZIL_URL } from './quran';
 
-/** The works that every build carries or shows. Their licences ask for a name and a link. */
+/** The works that every build carries or shows. Several of their licences ask for a name and a link. */
 export const SOURCES = [
   { work: 'quranText', by: 'Tanzil Project · CC BY 3.0', url: TANZIL_URL },
   { work: 'quranMeaning', by: meaning.credit, url: undefined },
@@ -36,7 +36,7 @@ export const SOURCES = [
     by: '© OpenStreetMap contributors · ODbL 1.0',
     url: 'https://www.openstreetmap.org/copyright',
   },
-  { work: 'rates', by: 'Rates By Exchange Rate API', url: 'https://www.exchangerate-api.com' },
+  { work: 'rates', by: 'Frankfurter', url: 'https://frankfurter.dev' },
   {
     work: 'fonts',
     by: 'Figtree, Amiri Quran, Scheherazade New · SIL OFL 1.1',

@@ -23,10 +23,16 @@ export function useNoteTyping(draft: NoteDraft, field: keyof NoteText): (typed: 
     (typed) => {
       const before = draft.note()[field];
       const { text, overflow } = fitEdit(before, typed, NOTE_LIMITS[field]);
-      if (!overflow) return draft.change({ [field]: text });
+      if (!overflow) {
+        draft.change({ [field]: text });
+        return;
+      }
 
       const rule = t(`notes.limit.${field}`, { limit: formatNumber(NOTE_LIMITS[field], language) });
-      if (typed.length - before.length <= LONGEST_KEYSTROKE) return toast(rule);
+      if (typed.length - before.length <= LONGEST_KEYSTROKE) {
+        toast(rule);
+        return;
+      }
 
       draft.change({ [field]: text });
       const length = formatNumber(overflow.length, language);

@@ -106,6 +106,21 @@ test('the editor shares its own note alone', async () => {
   expect(phone.services.links.handovers.getState()).toEqual([{ to: 'share', text: 'Kapı\n79' }]);
 });
 
+test('a share that the phone refuses is reported', async () => {
+  await write('Kapı', '79');
+  jest.spyOn(phone.services.links, 'share').mockRejectedValue(new Error('too large'));
+  await tap('Tüm notları paylaş');
+  expect(screen.getByText(/^Paylaşılamadı/)).toBeVisible();
+});
+
+test('notes that cannot be read are not shown as an empty list', async () => {
+  await restart(phone);
+  phone.disk.sqlite.exec('ALTER TABLE notes RENAME TO away');
+  await tap('Notlar');
+  expect(screen.getByText(/^Notlarınız açılamadı/)).toBeVisible();
+  expect(screen.queryByText(EMPTY)).toBeNull();
+});
+
 test('an Arabic paragraph on a card runs right to left, beside a Turkish one', async () => {
   await write('Dua', 'رَبَّنَا آتِنَا\nRabbimiz, bize ver');
   expect(screen.getByText('رَبَّنَا آتِنَا')).toHaveStyle({ writingDirection: 'rtl' });

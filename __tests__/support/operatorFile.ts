@@ -1,6 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { scratchFile } from './scratch';
 
 /** Fit for a store build, and typed as staff would type it. */
 export const TYPED_OPERATOR = {
@@ -14,11 +12,7 @@ export const TYPED_OPERATOR = {
   guestCodes: [{ label: 'Hac 2027', check: '0a1b2' }],
 };
 
-const folder = mkdtempSync(path.join(tmpdir(), 'refik-operator-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
 export function writeOperatorFile(changes = {}, encode = (json) => json) {
-  const file = path.join(folder, 'acente.json');
-  writeFileSync(file, encode(JSON.stringify({ ...TYPED_OPERATOR, ...changes }, null, 2)));
-  return file;
+  const json = JSON.stringify({ ...TYPED_OPERATOR, ...changes }, null, 2);
+  return scratchFile('acente.json', encode(json));
 }

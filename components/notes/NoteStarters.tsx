@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { NOTE_STARTERS } from '../../constants/noteStarters';
 import { useNewNote } from '../../hooks/useNewNote';
 import type { Note } from '../../utils/notes/note';
-import { EmptyState } from '../ui/EmptyState';
 import { Chips } from '../ui/Chips';
+import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 
@@ -16,7 +16,7 @@ export function NoteStarters({ notes }: NoteStartersProps) {
   const unused = NOTE_STARTERS.map(({ name, icon }) => ({
     icon,
     label: t(`notes.starters.${name}`),
-    onPress: () => newNote({ starter: name }),
+    onPress: () => newNote(name),
   })).filter(({ label }) => !notes.some(({ title }) => title === label));
 
   if (notes.length === 0) {

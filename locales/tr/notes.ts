@@ -1,6 +1,5 @@
 export const notes = {
   saveTo: 'Notlara kaydet',
-  write: 'Not yaz',
   added: 'Notlarınıza eklendi',
   search: 'Notlarda ara',
   new: 'Yeni not',

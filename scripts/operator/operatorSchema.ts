@@ -6,14 +6,18 @@ const text = z.string().trim().min(1, { error: 'is empty', abort: true });
 
 /** A number with no country code belongs to the first of these countries in which it is valid. */
 function phoneNumber(...countries: CountryCode[]) {
-  return text.transform((typed, context) => {
-    const number = countries
+  const international = (typed: string) =>
+    countries
       .map((country) => parsePhoneNumberFromString(typed, country))
-      .find((reading) => reading?.isValid());
-    if (number) return number.formatInternational();
-    context.addIssue(`"${typed}" is not a whole phone number, such as "0532 123 45 67"`);
-    return z.NEVER;
-  });
+      .find((reading) => reading?.isValid())
+      ?.formatInternational() ?? '';
+
+  return text
+    .refine((typed) => international(typed) !== '', {
+      error: ({ input }) =>
+        `"${String(input)}" is not a whole phone number, such as "0532 123 45 67"`,
+    })
+    .transform(international);
 }
 
 const address = text

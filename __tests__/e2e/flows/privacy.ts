@@ -21,6 +21,7 @@ test("a visit through the offline features asks only for the app's own files", a
   await app.followLink('prayer-settings');
   await app.tap(/geri sayım/i, 'switch');
   await app.tap('Kaydet');
+  await expect(app.text('Ayarlar kaydedildi')).toBeVisible();
 
   await app.followLink('guide');
   await app.tap(/^Umre tavafı,/);
