@@ -82,6 +82,19 @@ describe('a place', () => {
   });
 });
 
+describe('the tile in Kitaplık', () => {
+  test('invites a first visit', async () => {
+    await openApp({ path: 'library' });
+    expect(screen.getByText("Mescid-i Haram'dan başlayın")).toBeVisible();
+  });
+
+  test('names the place that was last viewed, after a restart too', async () => {
+    await restart(await openApp({ path: 'places/uhud' }));
+    await tap('Kitaplık', 'tab');
+    expect(screen.getByText('Son baktığınız: Uhud Şehitliği')).toBeVisible();
+  });
+});
+
 describe('Directions', () => {
   test.each([
     ['android', 'https://www.google.com/maps/dir/?api=1&destination=24.43936%2C39.61726'],

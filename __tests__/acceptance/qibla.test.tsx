@@ -70,7 +70,7 @@ describe('with location denied and Medina picked', () => {
     expect(screen.queryByTestId('dial-needle')).toBeNull();
     await tap('Şehir seç');
     await type('Şehir veya ilçe ara', 'konya');
-    await tap(/^Konya,/);
+    await tap(/^Konya, Türkiye/);
     expect(screen.getByLabelText('Kıble açısı 157°')).toBeVisible();
   });
 

@@ -54,7 +54,7 @@ function Phone({ x, y, lean }: PhoneProps) {
   const { card, text } = usePalette();
   return (
     <G transform={`translate(${x} ${y}) rotate(${lean})`} stroke={text} strokeWidth={2}>
-      <Rect x={-8} y={-15} width={16} height={30} rx={3.5} fill={card} />
+      <Rect transform="translate(-8 -15)" width={16} height={30} rx={3.5} fill={card} />
       <Path d="M-2-11h4" />
     </G>
   );

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import type { HolyPlace } from '../../utils/holyPlaces/holyPlace';
 import { CANVAS } from '../scenery/canvas';
@@ -32,7 +32,7 @@ export const PlaceDrawing = memo(function PlaceDrawing({ place }: PlaceDrawingPr
       >
         <SunOrMoon x={326} />
         <Hills />
-        <Rect y={CANVAS.ground} width={CANVAS.width} height={FOREGROUND} fill={scene.shade} />
+        <Path d={`M0 ${CANVAS.ground}H${CANVAS.width}v${FOREGROUND}H0z`} fill={scene.shade} />
         <Subject />
       </Svg>
     </LinearGradient>

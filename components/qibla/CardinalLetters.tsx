@@ -22,7 +22,7 @@ export function CardinalLetters({ kaabaAt, heading, aligned }: CardinalLettersPr
     return (
       <Upright key={cardinal} bearing={bearing} heading={heading}>
         <Text
-          y={7}
+          dy={7}
           textAnchor="middle"
           fontFamily={FONTS.extrabold}
           fontSize={21}

@@ -1,4 +1,4 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import { CANVAS } from './canvas';
 
@@ -10,8 +10,8 @@ export function Portal({ x, height, green }: PortalProps) {
   const { scene } = usePalette();
   return (
     <G transform={`translate(${x} ${CANVAS.ground}) scale(${height / DRAWN_HEIGHT})`}>
-      <Rect x={-30} y={-60} width={60} height={60} fill={scene.walls} stroke={scene.shade} />
-      <Rect x={-32} y={-61} width={64} height={5} fill={scene.shade} />
+      <Path d="M-30-60h60V0h-60z" fill={scene.walls} stroke={scene.shade} />
+      <Path d="M-32-61h64v5h-64z" fill={scene.shade} />
       <Path d="M-14 0v-26q0-13 14-21q14 8 14 21v26z" fill={green ? scene.dome : scene.arches} />
       <Path d="M-7 0v-18q0-7 7-11q7 4 7 11v18z" fill="black" opacity={0.25} />
     </G>

@@ -1,4 +1,4 @@
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import { CANVAS } from './canvas';
 import { rowOfSpots, stamp } from './spots';
@@ -12,8 +12,8 @@ export function Wall({ from, to, height }: WallProps) {
   const slits = rowOfSpots({ from: from + 10, to: to - 10, gap: 10, y: top + 6 });
   return (
     <>
-      <Rect x={from} y={top} width={to - from} height={height} fill={scene.walls} />
-      <Rect x={from - 1} y={top} width={to - from + 2} height={3} fill={scene.shade} />
+      <Path d={`M${from} ${top}H${to}v${height}H${from}z`} fill={scene.walls} />
+      <Path d={`M${from - 1} ${top}H${to + 1}v3H${from - 1}z`} fill={scene.shade} />
       <Path d={stamp('m-1.5 0h3v8h-3z', slits)} fill={scene.arches} opacity={0.85} />
     </>
   );

@@ -36,4 +36,11 @@ scene('chosen-mecca', { fresh: true, answer: 'denied' }, withChosenCity(/^(Mekke
 
 scene('chosen-medina', { fresh: true, answer: 'denied' }, withChosenCity(/^Medin[ae],/));
 
+scene('after-a-flight', { fresh: true, answer: 'denied' }, async (tools) => {
+  await withChosenCity(/^Medin[ae],/)(tools);
+  await tools.app.leaveAndReturn({ zone: 'Europe/Berlin' });
+});
+
+scene('starting', { path }, ({ app }) => app.turnKnobs({ active: false }));
+
 scene('help', { path }, ({ app, t }) => app.tap(t('qibla.help.title')));

@@ -1,16 +1,14 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { checkPlaces } from '../../../scripts/content/places';
+import { scratchFolder } from '../../support/scratch';
 
 let folder;
 
 beforeEach(() => {
-  folder = mkdtempSync(path.join(tmpdir(), 'places-'));
+  folder = scratchFolder();
   cpSync('content/places', folder, { recursive: true });
 });
-
-afterEach(() => rmSync(folder, { recursive: true }));
 
 function rewriteMedina(rewrite) {
   const file = path.join(folder, 'medina.json');

@@ -1,7 +1,6 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { usePalette } from '../../../hooks/useTheme';
 import { Arcade, ARCADE_ROOF } from '../../scenery/Arcade';
-import { CANVAS } from '../../scenery/canvas';
 import { Dome } from '../../scenery/Dome';
 import { Graves } from '../../scenery/Graves';
 import { GreenDome } from '../../scenery/GreenDome';
@@ -39,7 +38,7 @@ export function Rawda() {
         <GreenDome x={0} />
       </G>
       <Arcade x={195} arches={18} />
-      <Rect y={CANVAS.ground} width={CANVAS.width} height={30} fill={scene.dome} />
+      <Path d="M0 150h390v30H0z" fill={scene.dome} />
       <Path d={CARPET_FLOWERS} fill={scene.orb} opacity={0.7} />
     </>
   );

@@ -1,7 +1,7 @@
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { PALETTES } from '../../../constants/palettes';
 import { usePalette } from '../../../hooks/useTheme';
-import { Arcade, ARCADE_ROOF } from '../../scenery/Arcade';
+import { Arcade } from '../../scenery/Arcade';
 import { Dome } from '../../scenery/Dome';
 import { Floodlight } from '../../scenery/Floodlight';
 import { Jamra } from '../../scenery/Jamra';
@@ -47,7 +47,7 @@ export function SafaAndMarwa() {
       <Dome x={338} y={84} radius={16} />
       <Wall from={-5} to={395} height={66} />
       <Arcade x={195} arches={18} />
-      <Rect x={151} y={ARCADE_ROOF} width={88} height={4} rx={2} fill={GREEN_LIGHT} />
+      <Path d="M151 114h88v4h-88z" fill={GREEN_LIGHT} />
       <Path d="M151 118h88l18 62H133z" fill={GREEN_LIGHT} opacity={0.28} />
       <Mountain
         outline="M-4 170v-44l20-18 22-6 20 10 14 18 18 10 16 30z"
