@@ -4,7 +4,6 @@ import { PALETTES } from '../constants/palettes';
 import { MEDIA_FOLDER, readIndex } from '../scripts/media/madeIndex';
 import type { BuildSettings } from '../scripts/release/buildSettings';
 import { alertFileOf } from '../utils/media/madeMedia';
-import { IOS_REASONS } from './permissions';
 
 const CHIME_FOLDER = 'assets/sounds';
 

@@ -10,10 +10,9 @@ const LEFT_BEHIND = /^(\..*|__tests__|android|build|dev|docs|ios|node_modules)$/
 /** Runs Expo's command line with a store build's settings, and gives what it prints. */
 export function expo(args, { cwd = process.cwd(), ...settings } = {}) {
   const quiet = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
-  const { PATH, HOME, TMPDIR } = process.env;
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
-    env: { PATH, HOME, TMPDIR, ...quiet, ...storeSettings(), ...settings },
+    env: { ...process.env, NODE_ENV: 'production', ...quiet, ...storeSettings(), ...settings },
     encoding: 'utf8',
     stdio: 'pipe',
   });
