@@ -32,6 +32,12 @@ function isWhollyInView(list: FlashListRef<ReaderVerse>, index: number): boolean
   return top >= 0 && top + height <= list.getWindowSize().height;
 }
 
+/** Whether the verse is on the screen or next to come. If not, the pilgrim is reading elsewhere. */
+function isAtHand(list: FlashListRef<ReaderVerse>, verse: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return verse > startIndex && verse <= endIndex + 2;
+}
+
 /** Remembers the verse that is scrolled to, and follows the recitation when no finger objects. */
 export function useVerseScrolling(surah: number, listRef: VerseListRef) {
   const { clock } = useServices();
@@ -58,18 +64,21 @@ export function useVerseScrolling(surah: number, listRef: VerseListRef) {
     return recitation.subscribe(({ track }, before) => {
       if (!track || track === before.track || !listRef.current) return;
       movedOutOfSight.current = !inSight;
-      const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-      // Someone who has scrolled away from the recitation is reading something else.
-      const beside = track.verse > startIndex && track.verse <= endIndex + 2;
-      if (inSight && beside && clock.now() >= heldUntil.current) showRecited();
+      const free = inSight && clock.now() >= heldUntil.current;
+      if (free && isAtHand(listRef.current, track.verse)) showRecited();
     });
   }, [clock, inSight, listRef, recitation, showRecited]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const list = listRef.current;
+    if (!list) return;
+    // The recited verse is the position while it sounds, or is paused on the screen.
     const recited = recitation.getState();
-    if (!listRef.current || (isSounding(recited) && recited.track?.surah === surah)) return;
+    const { track } = recited;
+    if (track?.surah === surah && (isSounding(recited) || isAtHand(list, track.verse))) return;
+
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const verse = verseAtTop(listRef.current, contentOffset.y);
+    const verse = verseAtTop(list, contentOffset.y);
 
     // The last verses cannot reach the top, so at the foot a later position stands.
     const { position } = reading.getState();

@@ -14,8 +14,9 @@ import { useServices } from '../hooks/useServices';
 import { useLargeText } from '../hooks/useTheme';
 import type { Utterance } from '../utils/translate/translation';
 
-/** The type already fills the width, so the phone's large text is mostly taken back out. */
-const LARGE_TEXT_ZOOM = 0.75;
+/** A sentence fills the screen. More than that, or the phone's large text, needs smaller type. */
+const SENTENCE_LENGTH = 80;
+const CROWDED_ZOOM = 0.7;
 
 type LargeTranslationScreenProps = StaticScreenProps<Utterance>;
 
@@ -25,7 +26,7 @@ export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
   const { t } = useTranslation();
   const online = useLiveValue(useServices().network.online);
   const readAloud = useReadAloud(route.params);
-  const zoom = useLargeText() ? LARGE_TEXT_ZOOM : 1;
+  const zoom = useLargeText() || tgtText.length > SENTENCE_LENGTH ? CROWDED_ZOOM : 1;
   useInterpreterScreen();
 
   return (

@@ -34,10 +34,16 @@ function listen(take: Take, turn: Turn): Promise<'speech' | TurnFault> {
 
     function read() {
       const level = take.level();
-      if (level === null) return end('microphone');
+      if (level === null) {
+        end('microphone');
+        return;
+      }
       levels.push(level);
       turn.onLevel(level);
-      if (turn.isEndedByHand()) return end(mayHoldSpeech(levels) ? 'speech' : 'silence');
+      if (turn.isEndedByHand()) {
+        end(mayHoldSpeech(levels) ? 'speech' : 'silence');
+        return;
+      }
       const { spoke, finished, outOfTime } = hear(levels);
       if (outOfTime || (finished && turn.endsOnSilence)) end(spoke ? 'speech' : 'silence');
     }

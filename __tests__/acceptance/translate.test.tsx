@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_SENTENCE } from '../../dev/samples/speech';
-import { openApp, pass, tap, turnKnobs } from '../support/app';
+import { followLink, openApp, pass, tap, turnKnobs } from '../support/app';
 import { report } from '../support/quran';
 import { CROWD, QUIET, speech, twentySecondSentence } from '../support/speechLevels';
 import { microphone, say, startConversation, uploads } from '../support/translate';
@@ -65,9 +65,9 @@ test('one tap switches the speaker, and another ends the turn', async () => {
 });
 
 test.each([
-  ['ending it', () => tap('Bitir')],
+  ['ending it', () => tap('Kapat')],
   ['leaving', () => tap('Geri')],
-  ['opening another screen', () => tap(/^Hazır cümleler/)],
+  ['opening another screen', (phone) => followLink(phone, 'phrases')],
   ['backgrounding', (phone) => turnKnobs(phone, { active: false })],
   ['a call', (phone) => say(phone, [null])],
   [

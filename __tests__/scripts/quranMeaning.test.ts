@@ -6,6 +6,7 @@ test.each([
   ['as it is published', '1|1|Hamd\n1|2|Şükür | övgü\n\n# Credit\n'],
   ['saved on Windows', '\ufeff1|1|Hamd\r\n1|2|Şükür | övgü\r\n'],
   ['with stray spaces and zeros', ' 001 | 002 | Şükür  | övgü \n1|1|Hamd'],
+  ['with empty cells', '1|1|Hamd|\n1|2|Şükür | övgü|\n||'],
   ['with decomposed letters', '1|1|Hamd\n1|2|Şükür | övgü'.normalize('NFD')],
 ])('a meaning is read %s', (_form, content) => {
   expect(parse(content)).toEqual({ '1:1': 'Hamd', '1:2': 'Şükür | övgü' });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useReaderType } from '../../hooks/useReaderType';
-import { meaningRange, type ReaderVerse } from '../../utils/quran/verses';
+import { meaningRange, type ReaderVerse, withPauseMarksHeld } from '../../utils/quran/verses';
 import { ArabicText } from '../ui/ArabicText';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -25,8 +25,8 @@ export const VerseRow = memo(function VerseRow({ surah, verse, onPress }: VerseR
       onPress={() => onPress(verse)}
     >
       <RecitedFrame surah={surah} verse={verse.number}>
-        <ArabicText variant="quran" zoom={arabicZoom}>
-          {verse.arabic}
+        <ArabicText variant="quran" zoom={arabicZoom} style={styles.arabic}>
+          {withPauseMarksHeld(verse.arabic)}
         </ArabicText>
         <View style={[styles.foot, !stacked && styles.beside]}>
           <VerseDisc number={verse.number} />
@@ -55,6 +55,7 @@ export const VerseRow = memo(function VerseRow({ surah, verse, onPress }: VerseR
 });
 
 const styles = StyleSheet.create({
+  arabic: { paddingBottom: SPACE.xs },
   foot: { gap: SPACE.md, padding: SPACE.sm, paddingTop: SPACE.xs },
   beside: { flexDirection: 'row' },
   meaning: { flex: 1, justifyContent: 'center' },

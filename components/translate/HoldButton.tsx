@@ -42,7 +42,8 @@ export function HoldButton({ disabled, onHold, onRelease }: HoldButtonProps) {
 const styles = StyleSheet.create({
   button: {
     minHeight: PILL_HEIGHT,
-    padding: SPACE.sm,
+    paddingHorizontal: SPACE.xxl,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.pill,
     flexDirection: 'row',
     justifyContent: 'center',

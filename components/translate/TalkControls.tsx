@@ -6,10 +6,8 @@ import { useLiveValue } from '../../hooks/useLiveValue';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useTalk } from '../../hooks/useTalk';
-import { useLargeText } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { HoldButton } from './HoldButton';
-import { ModeSwitch } from './ModeSwitch';
 import { TalkStatus } from './TalkStatus';
 
 export function TalkControls() {
@@ -18,12 +16,11 @@ export function TalkControls() {
   const online = useLiveValue(useServices().network.online);
   const mode = useStore(translateSettings, (settings) => settings.mode);
   const phase = useStore(interpreter, (state) => state.phase);
-  const largeText = useLargeText();
   const { conversing, hold, release, converse } = useTalk();
 
   return (
     <>
-      {phase ? <TalkStatus phase={phase} /> : !largeText && <ModeSwitch />}
+      {phase && <TalkStatus phase={phase} />}
       {mode === 'hold' && (
         <HoldButton disabled={!online && !phase} onHold={() => void hold()} onRelease={release} />
       )}

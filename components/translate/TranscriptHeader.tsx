@@ -14,12 +14,14 @@ import { FaultBanner } from './FaultBanner';
 import { LanguageBar } from './LanguageBar';
 import { ModeSwitch } from './ModeSwitch';
 
-/** At large text sizes it also holds the controls that have no room to stay on the screen. */
+/** At large text sizes it also holds the languages, which have no room to stay on the screen. */
 export function TranscriptHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useLiveValue(useServices().network.online);
-  const unsaved = useStore(useStores().transcript, (transcript) => transcript.unsaved);
+  const { interpreter, transcript } = useStores();
+  const conversing = useStore(interpreter, ({ task }) => task === 'conversation');
+  const unsaved = useStore(transcript, (state) => state.unsaved);
   const largeText = useLargeText();
 
   return (
@@ -29,20 +31,22 @@ export function TranscriptHeader() {
         <Banner tone="fault" icon="content-save-alert" message={t('common.saveFailed')} />
       )}
       {largeText && <LanguageBar />}
-      <Card style={styles.card}>
-        {largeText && <ModeSwitch />}
-        <Row
-          icon="message-text"
-          title={t('translate.phrases.title')}
-          subtitle={t('translate.phrases.summary')}
-          onPress={() => navigation.navigate('Phrases')}
-        />
-      </Card>
+      {!conversing && (
+        <Card style={styles.card}>
+          <ModeSwitch />
+          <Row
+            icon="message-text"
+            title={t('translate.phrases.title')}
+            subtitle={t('translate.phrases.summary')}
+            onPress={() => navigation.navigate('Phrases')}
+          />
+        </Card>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.md },
-  card: { paddingVertical: SPACE.md },
+  card: { padding: SPACE.md },
 });

@@ -28,7 +28,7 @@ export const translate: typeof turkish = {
   empty: 'You speak, Refik translates',
   hold: 'Hold and speak',
   start: 'Start conversation',
-  end: 'End',
+  end: 'Stop',
   endTurn: 'Translate',
   phases: {
     opening: 'Opening the microphone',

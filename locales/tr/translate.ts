@@ -23,7 +23,7 @@ export const translate = {
   empty: 'Siz konuşun, Refik çevirsin',
   hold: 'Basılı tutup konuşun',
   start: 'Sohbeti başlat',
-  end: 'Bitir',
+  end: 'Kapat',
   endTurn: 'Çevir',
   phases: {
     opening: 'Mikrofon açılıyor',

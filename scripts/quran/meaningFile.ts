@@ -13,7 +13,8 @@ export function parseMeaningFile(content: string, verseKeys: string[]): Meaning 
   const meaning: Meaning = new Map();
 
   content.split(/\r\n?|\n/).forEach((untrimmed, index) => {
-    const line = untrimmed.trim();
+    // A spreadsheet pads its rows with empty cells.
+    const line = untrimmed.replace(/[|\s]+$/, '').trim();
     if (line === '' || line.startsWith('#')) return;
     const fault = (cause: string) => new Error(`Line ${index + 1} ${cause}.`);
     if (/[\0\ufffd]/.test(line)) throw fault('is not UTF-8. Save the file as UTF-8');

@@ -1,6 +1,7 @@
 import {
   AudioModule,
   getRecordingPermissionsAsync,
+  type NativeAudioModule,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -10,6 +11,8 @@ import { Platform } from 'react-native';
 import type { Recorder, Take } from '../recorder';
 import type { AudioSession } from './audioSession';
 import { toPermission } from './permission';
+
+const native: NativeAudioModule = AudioModule;
 
 /** Mono AAC. The low preset is AMR on Android, which transcribers refuse. */
 const SPEECH: RecordingOptions = {
@@ -23,7 +26,7 @@ const SPEECH: RecordingOptions = {
 async function startTake(session: AudioSession): Promise<Take> {
   await session.claim('recording');
   // The constructor takes the platform's options beside the common ones, as `useAudioRecorder` does.
-  const recorder = new AudioModule.AudioRecorder({
+  const recorder = new native.AudioRecorder({
     ...SPEECH,
     ...(Platform.OS === 'ios' ? SPEECH.ios : SPEECH.android),
   });

@@ -33,3 +33,8 @@ export function quoteVerse(verse: ReaderVerse): string {
   const range = meaningRange(verse);
   return `${verse.arabic}\n\n${range ? `(${range}) ` : ''}${verse.tr}`;
 }
+
+/** For drawing only. A pause mark stands on a space, and a line that broke there would misplace it. */
+export function withPauseMarksHeld(arabic: string): string {
+  return arabic.replace(/ (?=[\u06d6-\u06dc])/g, '\u00a0');
+}

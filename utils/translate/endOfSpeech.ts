@@ -19,8 +19,8 @@ const FAINT_VOICE_DB = 5;
 const FAINTEST_SPEECH_DB = -50;
 /** Only a mouth close to the phone gets over this. */
 const CLOSE_VOICE_DB = -15;
-/** What a recorder gives before it has a reading. */
-const NO_READING_DB = -160;
+/** No room is this quiet: a recorder gives this or less before it has a reading. */
+const NO_READING_DB = -120;
 
 type Hearing = {
   /** Whether anyone has spoken in the recording. */

@@ -36,6 +36,8 @@ test('a pilgrim opens a surah, listens, loses the connection, restarts and resum
   await expect(page.getByTestId('recited-2')).toBeInViewport();
   await expect(app.text('Ses için bağlantı gerekli')).toBeVisible();
   await expect(app.control('Dinle')).toBeDisabled();
+  await app.tap('Geri');
+  await expect(app.control('Okumaya devam et: Mülk, 2. ayet')).toBeVisible();
 
   await restartAtSurahs({ app, page });
   await app.tap('Okumaya devam et: Mülk, 2. ayet');

@@ -1,6 +1,12 @@
 import { createHash } from 'node:crypto';
 import { allSurahs } from '../../../utils/quran/surahs';
-import { loadVerses, meaningRange, quoteVerse, withMeaningRuns } from '../../../utils/quran/verses';
+import {
+  loadVerses,
+  meaningRange,
+  quoteVerse,
+  withMeaningRuns,
+  withPauseMarksHeld,
+} from '../../../utils/quran/verses';
 
 const everyVerse = allSurahs().flatMap(({ number }) => loadVerses(number));
 const runsOf = (...meanings) =>
@@ -41,4 +47,11 @@ test('a quoted meaning says which verses it renders', () => {
     'نص\n\n(1-2) a',
     'نص\n\nb',
   ]);
+});
+
+test('holding the pause marks changes only the spaces that they stand on', () => {
+  const { arabic } = loadVerses(2)[1];
+  const pieces = withPauseMarksHeld(arabic).split('\u00a0');
+  expect(pieces).toHaveLength(3);
+  expect(pieces.join(' ')).toBe(arabic);
 });
