@@ -20,9 +20,10 @@ export function AboutScreen() {
         <Text variant="countdown" ink="onGradient">
           Refik
         </Text>
-        <Text ink="onGradient">
-          {t('home.welcome.host', { operator: operator.name })} {t('about.promise')}
+        <Text variant="strong" ink="onGradient">
+          {t('access.card.title', { operator: operator.name })}
         </Text>
+        <Text ink="onGradient">{t('about.promise')}</Text>
         <Text variant="label" ink="goldOnGradient">
           {t('about.version', { version: device.appVersion })}
         </Text>

@@ -4,7 +4,7 @@ export const about: typeof turkish = {
   title: 'About',
   summary: 'Privacy, credits and version',
   version: 'Version {{version}}',
-  promise: 'No account, no ads, no tracking.',
+  promise: 'It needs no account and shows no ads.',
   stays: {
     title: 'What stays on your phone',
     message:

@@ -2,7 +2,7 @@ export const about = {
   title: 'Hakkında',
   summary: 'Gizlilik, kaynaklar ve sürüm',
   version: 'Sürüm {{version}}',
-  promise: 'Hesap yok, reklam yok, takip yok.',
+  promise: 'Hesap istemez, reklam göstermez.',
   stays: {
     title: 'Telefonunuzda kalanlar',
     message:

@@ -1,9 +1,8 @@
 import type { Operator } from '../../services/operator';
 import { ContentError, readJson } from '../content/readJson';
+import type { Environment } from '../support/environment';
 import { operatorSchema } from './operatorSchema';
 import { storeObstacles } from './storeObstacles';
-
-type Environment = Record<string, string | undefined>;
 
 export function operatorFile(env: Environment): string {
   if (env.OPERATOR_FILE) return env.OPERATOR_FILE;
