@@ -66,12 +66,12 @@ describe('with location denied and Medina picked', () => {
 
   test('after a flight to another time zone there is no needle until a city is chosen', async () => {
     const phone = await openQiblaInChosenCity('Medine', SPOTS.medina);
-    await leaveAndReturn(phone, SPOTS.konya);
+    await leaveAndReturn(phone, SPOTS.cologne);
     expect(screen.queryByTestId('dial-needle')).toBeNull();
     await tap('Şehir seç');
-    await type('Şehir veya ilçe ara', 'konya');
-    await tap(/^Konya, Türkiye/);
-    expect(screen.getByLabelText('Kıble açısı 157°')).toBeVisible();
+    await type('Şehir veya ilçe ara', 'köln');
+    await tap(/^Köln,/);
+    expect(screen.getByLabelText('Kıble açısı 127°')).toBeVisible();
   });
 
   test("it leads to the system's settings when it can no longer ask", async () => {

@@ -10,6 +10,6 @@ scene('place-map', { path: 'places/jabal-al-nur', at: 'mecca' }, ({ app, t }) =>
   app.text(t('places.straightLine')).scrollIntoViewIfNeeded(),
 );
 
-scene('place-offline', { path: 'places/masjid-aisha', at: 'mecca', online: false });
+scene('place-offline', { path: 'places/jamarat', at: 'mecca', online: false });
 
 scene('place-missing', { path: 'places/unknown' });

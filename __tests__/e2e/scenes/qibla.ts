@@ -34,7 +34,11 @@ scene('rough-fix', { path, at: 'mecca', accuracyM: 2000 }, showing('qibla.vague.
 
 scene('chosen-mecca', { fresh: true, answer: 'denied' }, withChosenCity(/^(Mekke|Mecca),/));
 
-scene('chosen-medina', { fresh: true, answer: 'denied' }, withChosenCity(/^Medin[ae],/));
+scene(
+  'chosen-medina',
+  { at: 'medina', fresh: true, answer: 'denied' },
+  withChosenCity(/^Medin[ae],/),
+);
 
 scene('after-a-flight', { fresh: true, answer: 'denied' }, async (tools) => {
   await withChosenCity(/^Medin[ae],/)(tools);
