@@ -3,7 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { runCommand } from '../scripts/support/runCommand';
-import sample from './operator.json';
+import { sampleOperator } from './standIns/operator';
 
 const OPERATOR_FILE = path.resolve('build/operator.json');
 
@@ -24,7 +24,7 @@ runCommand(() => {
   const [platform = '', ...options] = process.argv.slice(2);
   const host = process.env.DEV_SERVER_HOST ?? ownAddress();
   mkdirSync(path.dirname(OPERATOR_FILE), { recursive: true });
-  writeFileSync(OPERATOR_FILE, JSON.stringify(sample).replaceAll('localhost', host));
+  writeFileSync(OPERATOR_FILE, JSON.stringify(sampleOperator).replaceAll('localhost', host));
 
   // `expo run` alone would keep an earlier project, without any adhan that was made since.
   expo('prebuild', '--clean', '--platform', platform);
