@@ -16,7 +16,7 @@ import type { StoreDeps } from './storeDeps';
 import type { TimesStore } from './timesStore';
 
 /** How the last sync left the phone. */
-export type AlertReport = AlertHealth & { permission: Permission; plan: Alert[]; city?: City };
+type AlertReport = AlertHealth & { permission: Permission; plan: Alert[]; city?: City };
 
 export type AlertsDeps = StoreDeps &
   AlertChoiceStores & { preferences: PreferencesStore; times: TimesStore };

@@ -5,7 +5,7 @@ import type { Timetable } from '../prayer/timetable';
 import { addDays, dayAt } from '../time/calendarDay';
 import type { Instant } from '../time/zone';
 import type { Alert } from './alert';
-import { type AlertChoices, alertedPrayers } from './choices';
+import { alertedPrayers } from './choices';
 import { openAppNotices } from './notices';
 import { quietened } from './quiet';
 import { soundOf } from './sounds';
@@ -19,7 +19,6 @@ const SEARCHED_DAYS = PLANNED_DAYS + 3;
 
 type PlanInput = WordingInput & {
   timetable: Timetable;
-  choices: AlertChoices;
   quietUntil: Instant;
   media: Media;
   now: Instant;
@@ -27,6 +26,7 @@ type PlanInput = WordingInput & {
 
 function prayerAlerts(input: PlanInput): Alert[] {
   const { timetable, choices, media, zone, now } = input;
+  const wordingOf = alertWording(input);
   const dueAt = ({ prayer, at }: PrayerEvent) => at - choices[prayer].offsetMin * MINUTE_MS;
 
   return eventsFrom(timetable, addDays(dayAt(now, zone), -1), SEARCHED_DAYS)
@@ -38,7 +38,7 @@ function prayerAlerts(input: PlanInput): Alert[] {
       at: dueAt(event),
       prayer: event.prayer,
       sound: soundOf(event.prayer, choices[event.prayer], media),
-      ...alertWording(event, choices[event.prayer].offsetMin, input),
+      ...wordingOf(event),
     }));
 }
 
