@@ -13,7 +13,10 @@ const KEEP_ALIVE_MS = 125_000;
 
 async function start(): Promise<void> {
   const file = existsSync(SETTINGS_FILE) ? readFileSync(SETTINGS_FILE) : undefined;
-  const environment = { ...parseEnv(new TextDecoder().decode(file)), ...process.env };
+  const environment = {
+    ...parseEnv(new TextDecoder('utf-8', { fatal: true }).decode(file)),
+    ...process.env,
+  };
   const { port, providers, unset, ...options } = readSettings(environment);
 
   const log = pino({ base: null, timestamp: pino.stdTimeFunctions.isoTime });

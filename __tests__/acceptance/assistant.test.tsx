@@ -67,6 +67,7 @@ test('a refused code asks for the new one, and keeps the question', async () => 
   await tap('Yeni kodu gir');
   await type('16 haneli kod', '5555 6666 7777 8888');
   await tap('Devam et');
+  expect(screen.getByText(/^Yeni kodunuz kaydedildi/)).toBeVisible();
   await tap('Tekrar dene');
   expect(screen.getByText(QUESTION)).toBeVisible();
   expect(screen.getByText(ANSWER)).toBeVisible();

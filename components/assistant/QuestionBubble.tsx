@@ -8,23 +8,22 @@ import type { ChatMessage } from '../../utils/assistant/chatMessage';
 import { FailureBanner } from '../online/FailureBanner';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { Hero } from '../ui/Hero';
 import { Text } from '../ui/Text';
 
 type QuestionBubbleProps = { question: ChatMessage; failure: Failure | null };
 
 export function QuestionBubble({ question, failure }: QuestionBubbleProps) {
   const { t } = useTranslation();
-  const { error } = usePalette();
+  const { primary, error } = usePalette();
   const ask = useAsk();
 
   if (question.status !== 'failed') {
     return (
-      <Hero style={styles.bubble}>
-        <Text selectable variant="strong" ink="onGradient">
+      <View style={[styles.bubble, { backgroundColor: primary }]}>
+        <Text selectable variant="strong" ink="onPrimary">
           {question.text}
         </Text>
-      </Hero>
+      </View>
     );
   }
 

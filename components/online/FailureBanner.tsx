@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../services/backend';
 import { Banner } from '../ui/Banner';
+import { RefusedCodeBanner } from './RefusedCodeBanner';
 
 const ICONS = {
-  codeRefused: 'key-alert',
   noConnection: 'wifi-off',
   slow: 'timer-sand',
   unavailable: 'cloud-alert',
@@ -18,24 +17,11 @@ type FailureBannerProps = { failure: Failure | null; onRetry?: () => void };
 /** Says why a call to the backend failed, and offers what to do next. */
 export function FailureBanner({ failure, onRetry }: FailureBannerProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   if (failure === null || failure === 'cancelled') return null;
 
-  const actions = onRetry ? [{ label: t('common.retry'), onPress: onRetry }] : [];
-  if (failure === 'codeRefused') {
-    actions.unshift({
-      label: t('online.enterNewCode'),
-      onPress: () => navigation.navigate('GuestCode'),
-    });
-  }
+  const actions = onRetry && [{ label: t('common.retry'), onPress: onRetry }];
+  if (failure === 'codeRefused') return <RefusedCodeBanner actions={actions} />;
 
-  return (
-    <Banner
-      tone="fault"
-      icon={ICONS[failure]}
-      title={t(`online.failures.${failure}.title`)}
-      message={t(`online.failures.${failure}.message`)}
-      actions={actions.length > 0 ? actions : undefined}
-    />
-  );
+  const words = t(`online.failures.${failure}`, { returnObjects: true });
+  return <Banner tone="fault" icon={ICONS[failure]} {...words} actions={actions} />;
 }

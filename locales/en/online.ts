@@ -8,7 +8,7 @@ export const online: typeof turkish = {
     },
     noConnection: {
       title: 'No connection',
-      message: 'Check your internet. On hotel Wi-Fi, open its login page first.',
+      message: 'Check your internet. On a hotel network, open its login page first.',
     },
     slow: {
       title: 'No answer came in time',
@@ -32,6 +32,7 @@ export const online: typeof turkish = {
     },
   },
   enterNewCode: 'Enter the new code',
+  codeReplaced: 'Your new code is saved. You can try again now.',
   consent: {
     title: 'Before you send',
     message:

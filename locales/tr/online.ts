@@ -30,6 +30,7 @@ export const online = {
     },
   },
   enterNewCode: 'Yeni kodu gir',
+  codeReplaced: 'Yeni kodunuz kaydedildi. Şimdi tekrar deneyebilirsiniz.',
   consent: {
     title: 'Göndermeden önce',
     message:
