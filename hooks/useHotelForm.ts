@@ -41,7 +41,10 @@ export function useHotelForm(spot: HotelSpot | undefined, isNew: boolean) {
   );
 
   async function save(): Promise<void> {
-    if (!details || !position) return setStage('correcting');
+    if (!details || !position) {
+      setStage('correcting');
+      return;
+    }
     setStage('saving');
     setStage((await write(store.save(details, position))) ? 'saved' : 'correcting');
   }

@@ -37,7 +37,7 @@ test('misses are counted by their size', () => {
 });
 
 test('a table saved on Windows reads like the clean one', () => {
-  expect(read(`\ufeff${TABLE.replaceAll('\n', '\r\n')}`)).toEqual(read(TABLE));
+  expect(read(`\ufeff${TABLE.replaceAll('\n', '\r\n')},,,\r\n`)).toEqual(read(TABLE));
 });
 
 test.each([
@@ -47,7 +47,8 @@ test.each([
     MEDINA,
     'medina.csv, row 1, asr: expected a time',
   ],
-  ['an empty table', '', MEDINA, 'medina.csv: it has no rows'],
+  ['a table with semicolons', TABLE.replaceAll(',', ';'), MEDINA, 'with commas and no quotes'],
+  ['an empty table', TABLE.split('\n')[0], MEDINA, 'medina.csv: it has no rows'],
   ['a missing table', TABLE, { ...MEDINA, file: 'gone.csv' }, 'gone.csv does not exist'],
   ['an entry with no latitude', TABLE, { ...MEDINA, lat: undefined }, 'index.json, row 1, lat'],
 ])('%s is reported with its place', (_fault, table, entry, message) => {

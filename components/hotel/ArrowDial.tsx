@@ -37,7 +37,7 @@ export function ArrowDial({ bearing, heading, isTrusted }: ArrowDialProps) {
             />
           ))}
           <SvgText
-            y={-81}
+            transform="translate(0 -81)"
             textAnchor="middle"
             fontFamily={FONTS.extrabold}
             fontSize={16}

@@ -65,7 +65,7 @@ export const hotel: typeof turkish = {
     },
   },
   search: {
-    title: 'Find by name',
+    title: 'Find hotel',
     field: 'Hotel or street',
     submit: 'Search',
     hint: 'Type the name as it is on your room key. Adding the city helps.',
@@ -95,7 +95,7 @@ export const hotel: typeof turkish = {
     },
   },
   way: {
-    title: 'The way back',
+    title: 'Way back',
     minutes: '{{minutes}} min on foot',
     straight: 'In a straight line',
     view: 'View',
@@ -131,7 +131,7 @@ export const hotel: typeof turkish = {
   },
   driver: {
     title: 'Show a driver',
-    hint: 'A card in Arabic for a taxi driver or an officer',
+    hint: 'In Arabic, for a driver or an officer',
     card: 'Hotel card',
     plea: 'Please take me to this hotel',
     labels: {

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { PRAYERS } from '../../constants/prayers';
 import { byPrayer } from '../../utils/prayer/dayMinutes';
 import { namedZone } from '../../utils/time/zone';
 import { readCsv } from '../support/readCsv';
@@ -20,29 +21,38 @@ const rowSchema = z.object({
 
 export type PublishedTable = z.output<typeof entrySchema> & { rows: z.output<typeof rowSchema>[] };
 
+function readJson(path: string): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(readFileSync(path)));
+  } catch (error) {
+    throw new Error(`${path} is not JSON. ${String(error)}`, { cause: error });
+  }
+}
+
+function readTimes(path: string): unknown {
+  return readCsv(path, ['date', ...PRAYERS]);
+}
+
 function readList<Item>(
   path: string,
   read: (path: string) => unknown,
   item: z.ZodType<Item>,
 ): Item[] {
   if (!existsSync(path)) throw new Error(`${path} does not exist.`);
-  try {
-    return z.array(item).min(1, 'it has no rows').parse(read(path));
-  } catch (error) {
-    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-    const [row, field] = issue?.path ?? [];
-    const place = typeof row === 'number' ? `, row ${row + 1}, ${String(field)}` : '';
-    throw new Error(`${path}${place}: ${issue?.message ?? String(error)}`, { cause: error });
-  }
-}
+  const list = z.array(item).min(1, 'it has no rows').safeParse(read(path));
+  if (list.success) return list.data;
 
-function readJson(path: string): unknown {
-  return JSON.parse(new TextDecoder().decode(readFileSync(path)));
+  const [firstProblem] = list.error.issues.map(({ path: [row, field], message }) =>
+    typeof row === 'number'
+      ? `${path}, row ${row + 1}, ${String(field)}: ${message}`
+      : `${path}: ${message}`,
+  );
+  throw new Error(firstProblem);
 }
 
 export function readPublishedTables(folder: string): PublishedTable[] {
   return readList(join(folder, 'index.json'), readJson, entrySchema).map((entry) => ({
     ...entry,
-    rows: readList(join(folder, entry.file), readCsv, rowSchema),
+    rows: readList(join(folder, entry.file), readTimes, rowSchema),
   }));
 }

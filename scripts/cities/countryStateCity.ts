@@ -1,7 +1,7 @@
 import { getAllCitiesOfCountry } from '@countrystatecity/countries';
-import type { Coordinates } from '../../utils/geo/coordinates';
-import { remember } from '../../utils/cache/remember';
 import { MINUTE_MS } from '../../constants/time';
+import { remember } from '../../utils/cache/remember';
+import type { Coordinates } from '../../utils/geo/coordinates';
 import { meanNoon } from '../../utils/prayer/sun';
 import { namedZone } from '../../utils/time/zone';
 import { nearestFirst } from './geoNames';

@@ -4,7 +4,8 @@ import type { Entry } from './entry';
 
 type Named = { name: string; country: string };
 
-const OWN_NAMES = readCsv(join(__dirname, 'names.csv'));
+const COLUMNS = ['country', 'source', 'turkish', 'english', 'aliases'] as const;
+const OWN_NAMES = readCsv(join(__dirname, 'names.csv'), COLUMNS);
 const GERMAN_SPEAKING = ['DE', 'AT', 'CH'];
 /** GeoNames writes these countries' names with scholarly marks that no road sign has: Şabyā. */
 const TRANSLITERATED = 'AE AF BD BH EG IN IQ IR JO JP KW LB LY NP OM PK PS QA SA SD SY YE'.split(

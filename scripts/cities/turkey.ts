@@ -4,6 +4,7 @@ import { readCsv } from '../support/readCsv';
 import { districtCentre, seatsOf } from './districtCentre';
 import type { Entry } from './entry';
 
+const COLUMNS = ['province', 'lat', 'lon', 'districts_without_own_table'] as const;
 /** The central district of a small province is the province's own entry. */
 const CENTRAL_DISTRICT = 'Merkez';
 const ENGLISH_NAMES: Partial<Record<string, string>> = { İstanbul: 'Istanbul', İzmir: 'Izmir' };
@@ -11,7 +12,7 @@ const IN_TURKEY = { country: 'TR', zone: 'Europe/Istanbul', aliases: [] };
 
 /** Largest first, each at the point that Diyanet's calendar is computed for. */
 function readProvinces() {
-  const rows = readCsv(join(__dirname, 'provinces.csv'));
+  const rows = readCsv(join(__dirname, 'provinces.csv'), COLUMNS);
   return cityList
     .map(({ name, code }) => {
       const row = rows.find(({ province }) => province === name);
@@ -20,7 +21,7 @@ function readProvinces() {
         name,
         code,
         point: { lat: Number(row.lat), lon: Number(row.lon) },
-        followers: row.districts_without_own_table?.split(';') ?? [],
+        followers: row.districts_without_own_table.split(';').filter(Boolean),
         population: seatsOf(name)[0]?.population ?? 0,
       };
     })
@@ -33,7 +34,7 @@ export async function turkishEntries(): Promise<Entry[]> {
 
   for (const province of readProvinces()) {
     const names = getDistrictsByCityCode(province.code).filter((name) => name !== CENTRAL_DISTRICT);
-    const unknown = province.followers.find((name) => name && !names.includes(name));
+    const unknown = province.followers.find((name) => !names.includes(name));
     if (unknown)
       throw new Error(`provinces.csv: ${unknown} is not a district of ${province.name}.`);
 

@@ -1,6 +1,6 @@
+import { remember } from '../../utils/cache/remember';
 import { MECCA, MEDINA } from '../../utils/cities/holyCities';
 import { type Coordinates, distanceKm } from '../../utils/geo/coordinates';
-import { remember } from '../../utils/cache/remember';
 import { zoneAt } from './countryStateCity';
 import type { Entry } from './entry';
 import { isAnyWithin, NEWER_PLACES, OLDER_PLACES } from './geoNames';

@@ -1,8 +1,23 @@
 import { readFileSync } from 'node:fs';
 
-/** Rows by column name, for tables whose cells hold no commas or quotes. */
-export function readCsv(path: string): Record<string, string | undefined>[] {
-  const lines = readFileSync(path, 'utf8').trim().split('\n');
-  const [header = [], ...rows] = lines.map((line) => line.split(',').map((cell) => cell.trim()));
-  return rows.map((cells) => Object.fromEntries(header.map((name, index) => [name, cells[index]])));
+/** The named columns of each row, for tables whose cells hold no commas or quotes. */
+export function readCsv<Column extends string>(
+  path: string,
+  columns: readonly Column[],
+): Record<Column, string>[] {
+  const [header = [], ...rows] = readFileSync(path, 'utf8')
+    .split(/[\r\n]/)
+    .map((line) => line.split(',').map((cell) => cell.trim()))
+    .filter((cells) => cells.some(Boolean));
+
+  const names = header.map((name) => name.toLowerCase());
+  if (!columns.every((column) => names.includes(column))) {
+    throw new Error(
+      `${path}: the first line must name ${columns.join()}, with commas and no quotes. It is "${header.join()}".`,
+    );
+  }
+  return rows.map((cells) => {
+    const entries = columns.map((column) => [column, cells[names.indexOf(column)] ?? '']);
+    return Object.fromEntries(entries) as Record<Column, string>;
+  });
 }

@@ -1,10 +1,10 @@
 import { CalculationMethod, HighLatitudeRule, Rounding } from 'adhan';
+import { remember } from '../cache/remember';
 import { addDays, type CalendarDay, utcMidnight } from '../time/calendarDay';
 import { adhanMinutes } from './adhanMinutes';
 import { type Calendar, DAY_MINUTES, type DayMinutes, byPrayer } from './dayMinutes';
 import { NORTHERN_ISHA_ANGLE, withNorthernSummer } from './northernSummer';
 import type { ReferencePoint } from './referencePoint';
-import { remember } from '../cache/remember';
 import type { PrayerSettings } from './settings';
 import { minutesFromNoonToAsr, sunAt } from './sun';
 

@@ -1,8 +1,8 @@
 import { DAY_MS } from '../../constants/time';
+import { remember } from '../cache/remember';
 import type { Coordinates } from '../geo/coordinates';
 import { addDays, type CalendarDay, utcMidnight } from '../time/calendarDay';
 import { type Calendar, DAY_MINUTES, type DayMinutes } from './dayMinutes';
-import { remember } from '../cache/remember';
 import { meanNoon, minutesFromNoon, sunAt } from './sun';
 
 export const NORTHERN_ISHA_ANGLE = 16;

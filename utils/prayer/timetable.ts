@@ -1,6 +1,7 @@
 import { KAABA, PROPHETS_MOSQUE } from '../../constants/holySites';
 import type { Prayer } from '../../constants/prayers';
 import { MINUTE_MS } from '../../constants/time';
+import { remember } from '../cache/remember';
 import { type Coordinates, distanceKm } from '../geo/coordinates';
 import { addDays, type CalendarDay, utcMidnight } from '../time/calendarDay';
 import type { Instant, Zone } from '../time/zone';
@@ -9,7 +10,6 @@ import { diyanetCalendar } from './diyanet';
 import { atNearestOrderlyLatitude } from './polar';
 import { presetCalendar } from './presets';
 import { type ReferencePoint, referencePoint } from './referencePoint';
-import { remember } from '../cache/remember';
 import type { Method, PrayerSettings } from './settings';
 import { meanNoon } from './sun';
 import { ummAlQuraCalendar } from './ummAlQura';

@@ -1,4 +1,4 @@
-import { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
+import { Circle, G, Path, Polyline } from 'react-native-svg';
 import { KAABA, PROPHETS_MOSQUE } from '../../../constants/holySites';
 import { KAABA_COLORS } from '../../../constants/palettes';
 import type { MapViewProps } from '../../../services/map';
@@ -32,13 +32,13 @@ export function Marks({ camera, palette, pin, route, position }: MarksProps) {
             <Circle key={radius} r={radius} />
           ))}
         </G>
-        <Rect x={-8} y={-8} width={16} height={16} rx={1} fill={KAABA_COLORS.front} />
-        <Rect x={-8} y={-4} width={16} height={2.5} fill={KAABA_COLORS.gold} />
+        <Path d="M-8 -8h16v16h-16z" fill={KAABA_COLORS.front} />
+        <Path d="M-8 -4h16v2.5h-16z" fill={KAABA_COLORS.gold} />
       </G>
       <G transform={`translate(${at(PROPHETS_MOSQUE)}) scale(${mosqueScale})`}>
         <G fill={walls} stroke={arches}>
-          <Rect x={-50} y={-42} width={100} height={84} rx={4} strokeWidth={1.5} />
-          <Rect x={-44} y={-36} width={88} height={72} strokeWidth={3} strokeDasharray="3 2" />
+          <Path d="M-50 -42h100v84h-100z" strokeWidth={1.5} />
+          <Path d="M-44 -36h88v72h-88z" strokeWidth={3} strokeDasharray="3 2" />
         </G>
         <Path d="M-13 11C-16-4-6-9 0-15C6-9 16-4 13 11Z" fill={dome} />
       </G>
