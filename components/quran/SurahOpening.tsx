@@ -36,7 +36,13 @@ export function SurahOpening({ surah: { number, nameAr, verseCount } }: SurahOpe
       </Hero>
       {opensWithBasmala(number) && (
         <RecitedFrame surah={number} verse={BASMALA}>
-          <ArabicText variant="quran" ink="gold" align="center" zoom={arabicZoom}>
+          <ArabicText
+            variant="quran"
+            ink="gold"
+            align="center"
+            zoom={arabicZoom}
+            style={styles.basmala}
+          >
             {loadBasmala()}
           </ArabicText>
         </RecitedFrame>
@@ -56,4 +62,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.card,
   },
   names: { flex: 1 },
+  basmala: { paddingBottom: SPACE.md },
 });

@@ -9,7 +9,6 @@ import { List } from '../ui/List';
 import { SurahClosing } from './SurahClosing';
 import { SurahOpening } from './SurahOpening';
 import { VerseRow } from './VerseRow';
-import { VerseSheet } from './VerseSheet';
 
 type VerseListProps = Pick<
   ScrollViewProps,
@@ -17,41 +16,38 @@ type VerseListProps = Pick<
 > & {
   surah: Surah;
   listRef: VerseListRef;
+  onChoose: (verse: ReaderVerse) => void;
 };
 
 /** It opens at the reading position. */
-export function VerseList({ surah, listRef, ...scrolling }: VerseListProps) {
+export function VerseList({ surah, listRef, onChoose, ...scrolling }: VerseListProps) {
   const verses = useMemo(() => withMeaningRuns(loadVerses(surah.number)), [surah]);
   const { reading } = useStores();
   const [opening] = useState(() => reading.verseIn(surah.number));
   const { landed, onLoad } = useLanding(listRef, opening);
-  const [chosen, setChosen] = useState<ReaderVerse | null>(null);
 
   const renderVerse = useCallback(
     ({ item }: { item: ReaderVerse }) => (
-      <VerseRow surah={surah.number} verse={item} onPress={setChosen} />
+      <VerseRow surah={surah.number} verse={item} onPress={onChoose} />
     ),
-    [surah],
+    [onChoose, surah],
   );
 
   return (
-    <>
-      <List
-        ref={listRef}
-        testID="verses"
-        data={verses}
-        renderItem={renderVerse}
-        keyExtractor={({ number }) => String(number)}
-        onLoad={onLoad}
-        style={landed ? undefined : styles.hidden}
-        // The verses above are measured only as they come near, which must not move the page.
-        maintainVisibleContentPosition={{ disabled: false }}
-        ListHeaderComponent={<SurahOpening surah={surah} />}
-        ListFooterComponent={<SurahClosing surah={surah.number} />}
-        {...(landed && scrolling)}
-      />
-      {chosen && <VerseSheet surah={surah.number} verse={chosen} onClose={() => setChosen(null)} />}
-    </>
+    <List
+      ref={listRef}
+      testID="verses"
+      data={verses}
+      renderItem={renderVerse}
+      keyExtractor={({ number }) => String(number)}
+      onLoad={onLoad}
+      style={landed ? undefined : styles.hidden}
+      // The verses above are measured only as they come near, which must not move the page.
+      maintainVisibleContentPosition={{ disabled: false }}
+      ListHeaderComponent={<SurahOpening surah={surah} />}
+      ListFooterComponent={<SurahClosing surah={surah.number} />}
+      {...(landed && scrolling)}
+    />
   );
 }
 

@@ -1,7 +1,6 @@
 import {
   AudioModule,
   getRecordingPermissionsAsync,
-  type NativeAudioModule,
   type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -12,7 +11,7 @@ import type { Recorder, Take } from '../recorder';
 import type { AudioSession } from './audioSession';
 import { toPermission } from './permission';
 
-const native: NativeAudioModule = AudioModule;
+const nativeAudio = AudioModule;
 
 /** Mono AAC. The low preset is AMR on Android, which transcribers refuse. */
 const SPEECH: RecordingOptions = {
@@ -26,7 +25,7 @@ const SPEECH: RecordingOptions = {
 async function startTake(session: AudioSession): Promise<Take> {
   await session.claim('recording');
   // The constructor takes the platform's options beside the common ones, as `useAudioRecorder` does.
-  const recorder = new native.AudioRecorder({
+  const recorder = new nativeAudio.AudioRecorder({
     ...SPEECH,
     ...(Platform.OS === 'ios' ? SPEECH.ios : SPEECH.android),
   });

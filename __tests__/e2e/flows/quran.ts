@@ -37,6 +37,7 @@ test('a pilgrim opens a surah, listens, loses the connection, restarts and resum
   await expect(app.text('Ses için bağlantı gerekli')).toBeVisible();
   await expect(app.control('Dinle')).toBeDisabled();
   await app.tap('Geri');
+  await app.tap('Aramayı temizle');
   await expect(app.control('Okumaya devam et: Mülk, 2. ayet')).toBeVisible();
 
   await restartAtSurahs({ app, page });

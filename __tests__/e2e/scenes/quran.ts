@@ -1,7 +1,9 @@
 import { scene } from '../support/scene';
 
-async function pauseAtSecondVerse({ app, t }) {
-  await app.tap(t('quran.player.next'));
+async function pauseAtFirstVerse({ app, page, t }) {
+  // With no answer, the verse cannot end before it is paused.
+  await page.route('**/recitation/**', () => {});
+  await app.tap(t('quran.player.play'));
   await app.tap(t('quran.player.pause'));
 }
 
@@ -12,11 +14,11 @@ scene('surahs', { path: 'quran/36/40' }, async ({ app, t }) => {
 
 scene('surah-search', { path: 'quran' }, ({ app, t }) => app.type(t('quran.search'), 'fat 30'));
 
-scene('reader', { path: 'quran/1' }, pauseAtSecondVerse);
+scene('reader', { path: 'quran/1' }, pauseAtFirstVerse);
 
 scene('reader-offline', { path: 'quran/114', online: false });
 
-scene('reader-failed', { path: 'quran/2/183' }, async ({ app, page, t }) => {
+scene('reader-failed', { path: 'quran/94' }, async ({ app, page, t }) => {
   await page.route('**/recitation/**', (route) => route.abort());
   await app.tap(t('quran.player.play'));
   await app.control(t('common.retry')).waitFor();
@@ -24,4 +26,4 @@ scene('reader-failed', { path: 'quran/2/183' }, async ({ app, page, t }) => {
 
 scene('reader-settings', { path: 'quran/36' }, ({ app, t }) => app.tap(t('quran.settings.title')));
 
-scene('verse-actions', { path: 'quran/112/4' }, ({ page }) => page.getByTestId('verse-4').click());
+scene('verse-actions', { path: 'quran/112' }, ({ page }) => page.getByTestId('verse-1').click());
