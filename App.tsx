@@ -1,4 +1,5 @@
 import { hide as hideSplash } from 'expo-splash-screen';
+import { AdhanBar } from './components/alerts/AdhanBar';
 import { Appearance } from './components/app/Appearance';
 import { DeviceProviders } from './components/app/DeviceProviders';
 import { ConfirmDialog } from './components/ui/ConfirmDialog';
@@ -9,7 +10,6 @@ import { useOpenSession } from './hooks/useOpenSession';
 import { Navigator } from './navigation/Navigator';
 import { StorageFailureScreen } from './screens/StorageFailureScreen';
 import type { Services } from './services/services';
-import { AlertsOverlay } from './wiring/alerts/routes';
 
 type AppProps = { services: Services };
 
@@ -25,7 +25,7 @@ export function App({ services }: AppProps) {
         <SessionContext value={session}>
           <Appearance>
             <Navigator />
-            <AlertsOverlay />
+            <AdhanBar />
             <ConfirmDialog />
             <Toast />
           </Appearance>

@@ -22,7 +22,7 @@ const upwardImports = LAYERS.slice(1).map((target, index) => ({
 }));
 
 module.exports = defineConfig(
-  globalIgnores(['assets', 'android', 'ios', 'build', 'wiring', '**/.expo']),
+  globalIgnores(['assets', 'android', 'ios', 'build', '**/.expo']),
   expo,
   {
     rules: {

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { defineConfig } from '@playwright/test';
 
 const PREVIEW_URL = `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`;
@@ -30,7 +29,7 @@ export default defineConfig({
     { name: 'scenes', testDir: '__tests__/e2e/scenes', testMatch: '*.ts' },
   ],
   webServer: {
-    command: existsSync('dev/server/main.ts') ? 'npm run dev' : 'npm run preview --workspace dev',
+    command: 'npm run dev',
     url: PREVIEW_URL,
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,

@@ -1,26 +1,20 @@
+import { createAudio } from '../services/audio';
+import { bundledMedia } from '../services/phone/media';
 import { connectSqlite } from '../services/phone/sqlite';
-import { accessPreview } from '../wiring/access/preview';
-import { alertsPreview } from '../wiring/alerts/preview';
-import { buildPreview } from '../wiring/build/preview';
-import { guidePreview } from '../wiring/guide/preview';
-import { hotelPreview } from '../wiring/hotel/preview';
-import { onlinePreview } from '../wiring/online/preview';
-import { qiblaPreview } from '../wiring/qibla/preview';
-import { quranPreview } from '../wiring/quran/preview';
+import { previewBackend } from './previewBackend';
 import { createStandIns } from './standIns';
+import { browserSpeaker } from './standIns/browserSpeaker';
+import { previewRecorder } from './standIns/previewRecorder';
 import type { World } from './world';
 
+/** The tests' stand-ins, except where a browser can do the real thing. */
 export function createPreviewServices(world: World) {
   return {
     ...createStandIns(world, connectSqlite),
-    ...accessPreview(world),
-    ...onlinePreview(world),
-    ...buildPreview(world),
-    ...alertsPreview(world),
-    ...guidePreview(world),
-    ...hotelPreview(world),
-    ...qiblaPreview(world),
-    ...quranPreview(world),
+    audio: createAudio(browserSpeaker()),
+    backend: previewBackend(world),
+    media: bundledMedia(),
+    recorder: previewRecorder(world),
   };
 }
 

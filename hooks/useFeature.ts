@@ -11,6 +11,6 @@ export function useFeature(feature: Feature) {
     ...FEATURES[feature],
     ...t(`features.${feature}`, { returnObjects: true }),
     locked,
-    open: () => navigation.navigate(feature as never),
+    open: () => navigation.navigate(feature),
   };
 }

@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary } from '../components/app/CrashBoundary';
-import { GuestGate } from '../wiring/access/routes';
+import { GuestGate } from './GuestGate';
+import { GUEST_ROUTES } from './guestRoutes';
+import { ANYTIME_ROUTES, OPEN_ROUTES } from './openRoutes';
 import { PlaceGate } from './PlaceGate';
-import { ANYTIME_ROUTES, GUEST_ROUTES, OPEN_ROUTES } from './routes';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',

@@ -3,8 +3,8 @@ import { CrashBoundary } from '../components/app/CrashBoundary';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { MoreScreen } from '../screens/MoreScreen';
+import { QiblaScreen } from '../screens/QiblaScreen';
 import { TimesScreen } from '../screens/TimesScreen';
-import { qiblaTab } from '../wiring/qibla/routes';
 import { TabPill } from './TabPill';
 
 export const Tabs = createBottomTabNavigator({
@@ -15,7 +15,7 @@ export const Tabs = createBottomTabNavigator({
     Home: { screen: HomeScreen, linking: '' },
     Times: { screen: TimesScreen, linking: 'times' },
     Library: { screen: LibraryScreen, linking: 'library' },
-    ...qiblaTab,
+    Qibla: { screen: QiblaScreen, linking: 'qibla' },
     More: { screen: MoreScreen, linking: 'more' },
   },
 });

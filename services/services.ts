@@ -1,33 +1,38 @@
 import type { SqlConnection } from '../database/database';
-import type { AccessServices } from '../wiring/access/services';
-import type { AlertsServices } from '../wiring/alerts/services';
-import type { BuildServices } from '../wiring/build/services';
-import type { GuideServices } from '../wiring/guide/services';
-import type { HotelServices } from '../wiring/hotel/services';
-import type { OnlineServices } from '../wiring/online/services';
-import type { QiblaServices } from '../wiring/qibla/services';
-import type { QuranServices } from '../wiring/quran/services';
+import type { Media } from '../utils/media/media';
+import type { Audio } from './audio';
+import type { Backend } from './backend';
 import type { Clock } from './clock';
+import type { CompassService } from './compass';
+import type { Countdown } from './countdown';
 import type { Device } from './device';
+import type { ExactAlarms } from './exactAlarms';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { LocationService } from './location';
+import type { MapService } from './map';
 import type { Network } from './network';
+import type { NotificationService } from './notifications';
+import type { Operator } from './operator';
+import type { Recorder } from './recorder';
 
 /** The outside world. An entry point hands the app the phone's own, or stand-ins. */
 export type Services = {
-  connectDatabase: () => Promise<SqlConnection>;
+  audio: Audio;
+  backend: Backend;
   clock: Clock;
+  compass: CompassService;
+  connectDatabase: () => Promise<SqlConnection>;
+  countdown: Countdown;
   device: Device;
+  exactAlarms: ExactAlarms;
   haptics: Haptics;
   links: Links;
   location: LocationService;
+  map: MapService;
+  media: Media;
   network: Network;
-} & AccessServices &
-  AlertsServices &
-  BuildServices &
-  GuideServices &
-  HotelServices &
-  OnlineServices &
-  QiblaServices &
-  QuranServices;
+  notifications: NotificationService;
+  operator: Operator;
+  recorder: Recorder;
+};

@@ -1,3 +1,5 @@
+import { openAccessStore } from './accessStore';
+import { createGuestBackend } from './guestBackend';
 import { createOverlayStore } from './overlayStore';
 import { openPlaceStore } from './placeStore';
 import { openPrayerSettingsStore } from './prayerSettingsStore';
@@ -5,14 +7,18 @@ import { openPreferencesStore } from './preferencesStore';
 import type { StoreDeps } from './storeDeps';
 import { createTimesStore } from './timesStore';
 
+/** The stores that features build on. */
 export async function openBaseStores(deps: StoreDeps) {
+  const access = await openAccessStore(deps);
   const place = await openPlaceStore(deps);
   const prayerSettings = await openPrayerSettingsStore(deps);
   return {
+    access,
+    guestBackend: createGuestBackend(deps.services.backend, () => access.getState().code),
     overlays: createOverlayStore(),
-    preferences: await openPreferencesStore(deps),
     place,
     prayerSettings,
+    preferences: await openPreferencesStore(deps),
     times: createTimesStore({ ...deps, place, prayerSettings }),
   };
 }

@@ -4,7 +4,8 @@ import { eraseAllRecords } from '../database/eraseAllRecords';
 import { openDatabase } from '../database/openDatabase';
 import type { Stop } from '../services/liveValue';
 import type { Services } from '../services/services';
-import { openStores, startUpkeep, type Stores } from './stores';
+import { openStores, type Stores } from './stores';
+import { startUpkeep } from './upkeep';
 
 export type Session = { stores: Stores; eraseData: () => Promise<void> };
 

@@ -1,46 +1,35 @@
-import { type Stop, stopAll } from '../services/liveValue';
-import { accessStarts, openAccessStores } from '../wiring/access/stores';
-import { alertsStarts, openAlertsStores } from '../wiring/alerts/stores';
-import { buildStarts, openBuildStores } from '../wiring/build/stores';
-import { guideStarts, openGuideStores } from '../wiring/guide/stores';
-import { hotelStarts, openHotelStores } from '../wiring/hotel/stores';
-import { onlineStarts, openOnlineStores } from '../wiring/online/stores';
-import { qiblaStarts, openQiblaStores } from '../wiring/qibla/stores';
-import { quranStarts, openQuranStores } from '../wiring/quran/stores';
+import { openAlertStores } from './alertStores';
 import { openBaseStores } from './baseStores';
-import { startPlaceTracking } from './placeTracking';
+import { createChatStore } from './chatStore';
+import { openConsentStore } from './consentStore';
+import { openCurrencyPairStore } from './currencyPairStore';
+import { openGuideStore } from './guideStore';
+import { openHolyPlacesStore } from './holyPlacesStore';
+import { openHotelStore } from './hotelStore';
+import { createNotesStore } from './notesStore';
+import { openQuranStores } from './quranStores';
+import { openRatesStore } from './ratesStore';
 import type { StoreDeps } from './storeDeps';
-import { startTimesClock } from './timesStore';
+import { openTranslateStores } from './translateStores';
 
-export async function openStores(deps: StoreDeps) {
-  const base = await openBaseStores(deps);
-  const first = { ...base, ...(await openAccessStores({ ...deps, ...base })) };
-  const second = { ...first, ...(await openOnlineStores({ ...deps, ...first })) };
-  const third = { ...second, ...(await openBuildStores({ ...deps, ...second })) };
+/** Home waits for this, so it only reads small records: no network, no GPS and no long list. */
+export async function openStores(outside: StoreDeps) {
+  const base = await openBaseStores(outside);
+  const deps = { ...outside, ...base };
   return {
-    ...third,
-    ...(await openAlertsStores({ ...deps, ...third })),
-    ...(await openGuideStores({ ...deps, ...third })),
-    ...(await openHotelStores({ ...deps, ...third })),
-    ...(await openQiblaStores({ ...deps, ...third })),
-    ...(await openQuranStores({ ...deps, ...third })),
+    ...base,
+    ...(await openAlertStores(deps)),
+    ...(await openQuranStores(deps)),
+    ...(await openTranslateStores(deps)),
+    chat: createChatStore(deps),
+    consent: await openConsentStore(deps),
+    currencyPair: await openCurrencyPairStore(deps),
+    guide: await openGuideStore(deps),
+    holyPlaces: await openHolyPlacesStore(deps),
+    hotel: await openHotelStore(deps),
+    notes: createNotesStore(deps),
+    rates: await openRatesStore(deps),
   };
 }
 
 export type Stores = Awaited<ReturnType<typeof openStores>>;
-
-/** The work that goes on whichever screen is open. It starts once every store has loaded. */
-export function startUpkeep(deps: StoreDeps & Stores): Stop {
-  return stopAll([
-    startTimesClock(deps),
-    startPlaceTracking(deps),
-    ...accessStarts(deps),
-    ...onlineStarts(deps),
-    ...buildStarts(deps),
-    ...alertsStarts(deps),
-    ...guideStarts(deps),
-    ...hotelStarts(deps),
-    ...qiblaStarts(deps),
-    ...quranStarts(deps),
-  ]);
-}

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { changeWhileAway, clockAt } from '../../dev/world';
-import { TEST_CODE_PATH } from '../../wiring/access/testLink';
+import { TEST_CODE_PATH } from '../../dev/testCode';
 import { createPhone } from './phone';
 
 /** Lets time pass, and everything that was waiting for it happen. */
@@ -20,7 +20,7 @@ export async function openApp({ path = '', guest = true, ...knobs } = {}) {
   const phone = await launch(
     await createPhone({ location: 'granted', notifications: 'granted', ...knobs }),
   );
-  if (guest && TEST_CODE_PATH) await followLink(phone, TEST_CODE_PATH);
+  if (guest) await followLink(phone, TEST_CODE_PATH);
   if (path) await followLink(phone, path);
   return phone;
 }

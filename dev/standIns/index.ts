@@ -1,37 +1,39 @@
 import type { Services } from '../../services/services';
-import { accessStandIns } from '../../wiring/access/standIns';
-import { alertsStandIns } from '../../wiring/alerts/standIns';
-import { buildStandIns } from '../../wiring/build/standIns';
-import { guideStandIns } from '../../wiring/guide/standIns';
-import { hotelStandIns } from '../../wiring/hotel/standIns';
-import { onlineStandIns } from '../../wiring/online/standIns';
-import { qiblaStandIns } from '../../wiring/qibla/standIns';
-import { quranStandIns } from '../../wiring/quran/standIns';
-import { liveKnob, type World } from '../world';
+import { type World, liveKnob } from '../world';
+import { standInAudio } from './audio';
+import { standInBackend } from './backend';
 import { standInClock } from './clock';
+import { standInCompass } from './compass';
+import { standInCountdown } from './countdown';
 import { standInDevice } from './device';
+import { standInExactAlarms } from './exactAlarms';
 import { standInHaptics } from './haptics';
 import { standInLinks } from './links';
 import { standInLocation } from './location';
+import { standInMap } from './map';
+import { standInMedia } from './media';
+import { standInNotifications } from './notifications';
+import { sampleOperator } from './operator';
+import { standInRecorder } from './recorder';
 
 export function createStandIns(world: World, connectDatabase: Services['connectDatabase']) {
   return {
-    connectDatabase,
+    audio: standInAudio(world),
+    backend: standInBackend(world),
     clock: standInClock(world),
+    compass: standInCompass(world),
+    connectDatabase,
+    countdown: standInCountdown(world),
     device: standInDevice(world),
+    exactAlarms: standInExactAlarms(world),
     haptics: standInHaptics(),
     links: standInLinks(world),
     location: standInLocation(world),
+    map: standInMap(world),
+    media: standInMedia(),
     network: { online: liveKnob(world, 'online') },
-    ...accessStandIns(world),
-    ...alertsStandIns(world),
-    ...buildStandIns(world),
-    ...guideStandIns(world),
-    ...hotelStandIns(world),
-    ...onlineStandIns(world),
-    ...qiblaStandIns(world),
-    ...quranStandIns(world),
+    notifications: standInNotifications(world),
+    operator: sampleOperator,
+    recorder: standInRecorder(world),
   } satisfies Services;
 }
-
-export type StandIns = ReturnType<typeof createStandIns>;

@@ -41,7 +41,7 @@ export const alerts = {
     asr: 'İkindi hesabı',
     asrSchools: {
       standard: { label: 'Asr-ı evvel', detail: "Diyanet ve Ümmü'l-Kurâ takvimlerindeki vakit" },
-      hanafi: { label: 'Asr-ı sânî (Hanefî)', detail: 'Camide okunan ezandan daha geçtir' },
+      hanafi: { label: 'Asr-ı sânî', detail: 'Camide okunan ezandan daha geçtir' },
     },
     hijri: 'Hicri tarih',
     corrections: { '-1': 'Bir gün geri', '0': 'Düzeltme yok', '1': 'Bir gün ileri' },

@@ -1,36 +1,44 @@
-import { accessPhone } from '../../wiring/access/phone';
-import { alertsPhone } from '../../wiring/alerts/phone';
-import { buildPhone } from '../../wiring/build/phone';
-import { guidePhone } from '../../wiring/guide/phone';
-import { hotelPhone } from '../../wiring/hotel/phone';
-import { onlinePhone } from '../../wiring/online/phone';
-import { qiblaPhone } from '../../wiring/qibla/phone';
-import { quranPhone } from '../../wiring/quran/phone';
+import { createAudio } from '../audio';
+import { createHttpBackend } from '../http/backend';
 import type { Services } from '../services';
+import { createAudioSession } from './audioSession';
 import { phoneClock } from './clock';
+import { phoneCompass } from './compass';
+import { phoneCountdown } from './countdown';
 import { createPhoneDevice } from './device';
+import { phoneExactAlarms } from './exactAlarms';
 import { phoneHaptics } from './haptics';
 import { phoneLinks } from './links';
 import { phoneLocation } from './location';
+import { phoneMap } from './map';
+import { bundledMedia } from './media';
 import { createPhoneNetwork } from './network';
+import { createPhoneNotifications } from './notifications';
+import { bundledOperator } from './operator';
+import { createPhoneRecorder } from './recorder';
+import { createPhoneSpeaker } from './speaker';
 import { connectSqlite } from './sqlite';
 
 export function createPhoneServices(): Services {
+  const operator = bundledOperator();
+  const audioSession = createAudioSession();
   return {
-    connectDatabase: connectSqlite,
+    audio: createAudio(createPhoneSpeaker(audioSession)),
+    backend: createHttpBackend(operator.apiUrl),
     clock: phoneClock,
+    compass: phoneCompass,
+    connectDatabase: connectSqlite,
+    countdown: phoneCountdown,
     device: createPhoneDevice(),
+    exactAlarms: phoneExactAlarms,
     haptics: phoneHaptics,
     links: phoneLinks,
     location: phoneLocation,
+    map: phoneMap,
+    media: bundledMedia(),
     network: createPhoneNetwork(),
-    ...accessPhone(),
-    ...alertsPhone(),
-    ...buildPhone(),
-    ...guidePhone(),
-    ...hotelPhone(),
-    ...onlinePhone(),
-    ...qiblaPhone(),
-    ...quranPhone(),
+    notifications: createPhoneNotifications(),
+    operator,
+    recorder: createPhoneRecorder(audioSession),
   };
 }

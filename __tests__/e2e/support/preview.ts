@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { TEST_CODE_PATH } from '../../../wiring/access/testLink';
+import { TEST_CODE_PATH } from '../../../dev/testCode';
 
 const NOTCH_AND_HOME_BAR = { top: 36, bottom: 12 };
 const FIRST_BUNDLE_MS = 150_000;
@@ -21,7 +21,7 @@ function drive(page) {
   async function open({ path = '', guest = true, ...knobs } = {}) {
     await install({ location: 'granted', notifications: 'granted', ...knobs });
     await page.getByRole('tablist').waitFor();
-    if (guest && TEST_CODE_PATH) {
+    if (guest) {
       await followLink(TEST_CODE_PATH);
       await control(/^(Notlar|Notes)$/).waitFor();
     }

@@ -1,3 +1,0 @@
-import type { Operator } from '../../services/operator';
-
-export type AccessServices = { operator: Operator };

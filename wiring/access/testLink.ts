@@ -1,1 +1,0 @@
-export { TEST_CODE_PATH } from '../../dev/testCode';

@@ -1,3 +1,0 @@
-import type { NotificationService } from '../../services/notifications';
-
-export type AlertsServices = { notifications: NotificationService };

@@ -1,3 +1,0 @@
-export const buildAnytimeRoutes = {};
-export const buildOpenRoutes = {};
-export const buildGuestRoutes = {};

@@ -1,5 +1,0 @@
-import type { GuideServices } from './services';
-
-export function guidePhone(): GuideServices {
-  return {};
-}

@@ -1,6 +1,0 @@
-import type { World } from '../../dev/world';
-
-/** What the preview uses in place of the tests' stand-ins. */
-export function hotelPreview(_world: World) {
-  return {};
-}

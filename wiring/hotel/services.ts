@@ -1,3 +1,0 @@
-import type { MapService } from '../../services/map';
-
-export type HotelServices = { map: MapService };

@@ -1,3 +1,0 @@
-import type { Backend } from '../../services/backend';
-
-export type OnlineServices = { backend: Backend };

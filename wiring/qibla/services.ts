@@ -1,3 +1,0 @@
-import type { CompassService } from '../../services/compass';
-
-export type QiblaServices = { compass: CompassService };
