@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type Feature, FEATURES } from '../constants/features';
-import { useIsGuest } from './useIsGuest';
+import { useIsGuest } from './access/useIsGuest';
 
 export function useFeature(feature: Feature) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsGuest } from '../hooks/useIsGuest';
+import { useIsGuest } from '../hooks/access/useIsGuest';
 import { GateScreen } from '../screens/GateScreen';
 
 type GuestGateProps = { children: ReactNode };

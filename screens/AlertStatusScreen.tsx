@@ -8,7 +8,7 @@ import { TestAlertButton } from '../components/alerts/TestAlertButton';
 import { PlaceBanner } from '../components/place/PlaceBanner';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
-import { useAlertStatus } from '../hooks/useAlertStatus';
+import { useAlertStatus } from '../hooks/alerts/useAlertStatus';
 
 export function AlertStatusScreen() {
   const { t } = useTranslation();

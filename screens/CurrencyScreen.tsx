@@ -8,7 +8,7 @@ import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
-import { useRates } from '../hooks/useRates';
+import { useRates } from '../hooks/online/useRates';
 import { useStores } from '../hooks/useStores';
 import { quoteFor } from '../utils/currency/convert';
 

@@ -6,7 +6,7 @@ import { Hero } from '../components/ui/Hero';
 import { RowGroup } from '../components/ui/RowGroup';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { useHotel } from '../hooks/useHotel';
+import { useHotel } from '../hooks/hotel/useHotel';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useServices } from '../hooks/useServices';
 import { useLargeText } from '../hooks/useTheme';

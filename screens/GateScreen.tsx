@@ -4,8 +4,8 @@ import { Wordmark } from '../components/app/Wordmark';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import type { CodeEntryOptions } from '../hooks/useCodeEntry';
-import { useFormAtTop } from '../hooks/useFormAtTop';
+import type { CodeEntryOptions } from '../hooks/access/useCodeEntry';
+import { useFormAtTop } from '../hooks/access/useFormAtTop';
 import { useServices } from '../hooks/useServices';
 import { useLargeText } from '../hooks/useTheme';
 

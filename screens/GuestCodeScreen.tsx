@@ -4,7 +4,7 @@ import { CodeForm } from '../components/access/CodeForm';
 import { GuestPass } from '../components/access/GuestPass';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
-import { useFormAtTop } from '../hooks/useFormAtTop';
+import { useFormAtTop } from '../hooks/access/useFormAtTop';
 import { useLeave } from '../hooks/useLeave';
 import { useStores } from '../hooks/useStores';
 import { GateScreen } from './GateScreen';

@@ -10,7 +10,7 @@ import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { useGuideChoice, useRiteSteps, useStanding } from '../hooks/useGuide';
+import { useGuideChoice, useRiteSteps, useStanding } from '../hooks/guide/useGuide';
 import { programmeOf } from '../utils/guide/steps';
 
 export function GuideScreen() {

@@ -8,9 +8,9 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { RITES } from '../constants/rites';
-import { useAddNote } from '../hooks/useAddNote';
-import { useRiteSteps } from '../hooks/useGuide';
-import { useTurnToStep } from '../hooks/useTurnToStep';
+import { useRiteSteps } from '../hooks/guide/useGuide';
+import { useTurnToStep } from '../hooks/guide/useTurnToStep';
+import { useAddNote } from '../hooks/notes/useAddNote';
 import { stepNote } from '../utils/guide/stepNote';
 import { type StepAddress, stepKey } from '../utils/guide/steps';
 

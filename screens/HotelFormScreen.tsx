@@ -9,7 +9,7 @@ import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { useHotelForm } from '../hooks/useHotelForm';
+import { useHotelForm } from '../hooks/hotel/useHotelForm';
 import { HOTEL_FIELDS } from '../utils/hotel/hotel';
 import { type HotelSpot, spotIn } from '../utils/hotel/spot';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NoHotel } from '../components/hotel/NoHotel';
 import { WayBack } from '../components/hotel/WayBack';
 import { Screen } from '../components/ui/Screen';
-import { useHotel } from '../hooks/useHotel';
+import { useHotel } from '../hooks/hotel/useHotel';
 
 export function HotelRouteScreen() {
   const { t } = useTranslation();

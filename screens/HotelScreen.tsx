@@ -9,8 +9,8 @@ import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { SideBySide } from '../components/ui/SideBySide';
-import { useHotel } from '../hooks/useHotel';
-import { useLastPosition } from '../hooks/useLastPosition';
+import { useHotel } from '../hooks/hotel/useHotel';
+import { useLastPosition } from '../hooks/place/useLastPosition';
 import { useConfirm, useWrite } from '../hooks/useOverlays';
 import { useStores } from '../hooks/useStores';
 

@@ -8,7 +8,7 @@ import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
-import { usePlaceSearch } from '../hooks/usePlaceSearch';
+import { usePlaceSearch } from '../hooks/hotel/usePlaceSearch';
 
 export function HotelSearchScreen() {
   const { t } = useTranslation();

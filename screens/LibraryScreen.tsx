@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { LibraryTile } from '../components/features/LibraryTile';
 import { Screen } from '../components/ui/Screen';
-import { useGuideBookmark } from '../hooks/useGuideBookmark';
-import { useHolyPlacesBookmark } from '../hooks/useHolyPlacesBookmark';
-import { useQuranBookmark } from '../hooks/useQuranBookmark';
+import { useGuideBookmark } from '../hooks/guide/useGuideBookmark';
+import { useHolyPlacesBookmark } from '../hooks/holyPlaces/useHolyPlacesBookmark';
+import { useQuranBookmark } from '../hooks/quran/useQuranBookmark';
 
 export function LibraryScreen() {
   const { t } = useTranslation();

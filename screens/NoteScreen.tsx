@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { NoteEditor } from '../components/notes/NoteEditor';
 import { NotesLoading } from '../components/notes/NotesLoading';
-import { useNotesLoaded } from '../hooks/useNotesLoaded';
+import { useNotesLoaded } from '../hooks/notes/useNotesLoaded';
 import type { NoteParams } from '../utils/notes/startNote';
 
 /** There is no editor until the notes have loaded, so a blank one can never replace a note. */

@@ -6,10 +6,10 @@ import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
-import { useNewNote } from '../hooks/useNewNote';
-import { useNoteList } from '../hooks/useNoteList';
-import { useNotesLoaded } from '../hooks/useNotesLoaded';
-import { useShareNotes } from '../hooks/useShareNotes';
+import { useNewNote } from '../hooks/notes/useNewNote';
+import { useNoteList } from '../hooks/notes/useNoteList';
+import { useNotesLoaded } from '../hooks/notes/useNotesLoaded';
+import { useShareNotes } from '../hooks/notes/useShareNotes';
 
 export function NotesScreen() {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { Button } from '../components/ui/Button';
 import { RowGroup } from '../components/ui/RowGroup';
 import { Screen } from '../components/ui/Screen';
 import { type Prayer, PRAYERS } from '../constants/prayers';
+import { usePrayerSettingsDraft } from '../hooks/alerts/usePrayerSettingsDraft';
 import { useAskBeforeLeaving } from '../hooks/useAskBeforeLeaving';
-import { usePrayerSettingsDraft } from '../hooks/usePrayerSettingsDraft';
 
 export function PrayerSettingsScreen() {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { QiblaCompass } from '../components/qibla/QiblaCompass';
 import { QiblaFigures } from '../components/qibla/QiblaFigures';
 import { QiblaHelp } from '../components/qibla/QiblaHelp';
 import { Screen } from '../components/ui/Screen';
-import { useQibla } from '../hooks/useQibla';
+import { useQibla } from '../hooks/qibla/useQibla';
 
 export function QiblaScreen() {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
 import { Screen } from '../components/ui/Screen';
 import { Segmented } from '../components/ui/Segmented';
-import { usePlaceName, usePrayerTimes } from '../hooks/usePrayerTimes';
+import { usePlaceName, usePrayerTimes } from '../hooks/times/usePrayerTimes';
 import type { CalendarDay } from '../utils/time/calendarDay';
 import { daysOfSpan, type Span, SPANS } from '../utils/time/span';
 

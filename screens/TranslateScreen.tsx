@@ -5,7 +5,7 @@ import { TalkControls } from '../components/translate/TalkControls';
 import { Transcript } from '../components/translate/Transcript';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
-import { useInterpreterScreen } from '../hooks/useInterpreterScreen';
+import { useInterpreterScreen } from '../hooks/translate/useInterpreterScreen';
 import { useConfirm, useWrite } from '../hooks/useOverlays';
 import { useStores } from '../hooks/useStores';
 import { useLargeText } from '../hooks/useTheme';

@@ -13,8 +13,7 @@ import { toRefusal } from '../api/refusal';
 import { KAABA } from '../constants/holySites';
 import { runCommand } from './support/runCommand';
 
-const USAGE =
-  'Usage: npx tsx scripts/tryProviders.ts <folder> [<a file that should give no result>…]';
+const USAGE = 'Usage: npm run providers:check -- <folder> [<a file that should give no result>…]';
 
 /** An .http file is a whole response, as `curl -i` saves one. Any other file is a body alone. */
 function replay(recording: string, response: ServerResponse): void {

@@ -1,11 +1,11 @@
 import { openAccessStore } from './accessStore';
-import { createGuestBackend } from './guestBackend';
+import { createGuestBackend } from './online/guestBackend';
 import { createOverlayStore } from './overlayStore';
-import { openPlaceStore } from './placeStore';
-import { openPrayerSettingsStore } from './prayerSettingsStore';
+import { openPlaceStore } from './place/placeStore';
 import { openPreferencesStore } from './preferencesStore';
 import type { StoreDeps } from './storeDeps';
-import { createTimesStore } from './timesStore';
+import { openPrayerSettingsStore } from './times/prayerSettingsStore';
+import { createTimesStore } from './times/timesStore';
 
 /** The stores that features build on. */
 export async function openBaseStores(deps: StoreDeps) {

@@ -1,16 +1,16 @@
-import { openAlertStores } from './alertStores';
+import { openAlertStores } from './alerts/alertStores';
 import { openBaseStores } from './baseStores';
-import { createChatStore } from './chatStore';
-import { openConsentStore } from './consentStore';
-import { openCurrencyPairStore } from './currencyPairStore';
-import { openGuideStore } from './guideStore';
+import { openGuideStore } from './guide/guideStore';
 import { openHolyPlacesStore } from './holyPlacesStore';
-import { openHotelStore } from './hotelStore';
-import { createNotesStore } from './notesStore';
-import { openQuranStores } from './quranStores';
-import { openRatesStore } from './ratesStore';
+import { openHotelStore } from './hotel/hotelStore';
+import { createNotesStore } from './notes/notesStore';
+import { createChatStore } from './online/chatStore';
+import { openConsentStore } from './online/consentStore';
+import { openCurrencyPairStore } from './online/currencyPairStore';
+import { openRatesStore } from './online/ratesStore';
+import { openQuranStores } from './quran/quranStores';
 import type { StoreDeps } from './storeDeps';
-import { openTranslateStores } from './translateStores';
+import { openTranslateStores } from './translate/translateStores';
 
 /** Home waits for this, so it only reads small records: no network, no GPS and no long list. */
 export async function openStores(outside: StoreDeps) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
-import { changeWhileAway, clockAt } from '../../dev/world';
 import { TEST_CODE_PATH } from '../../dev/testCode';
+import { changeWhileAway, clockAt } from '../../dev/world';
 import { createPhone } from './phone';
 
 /** Lets time pass, and everything that was waiting for it happen. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type CodeEntryOptions, useCodeEntry } from '../../hooks/useCodeEntry';
+import { type CodeEntryOptions, useCodeEntry } from '../../hooks/access/useCodeEntry';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { useTextScale } from '../../hooks/useTheme';

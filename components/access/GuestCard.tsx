@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useIsGuest } from '../../hooks/useIsGuest';
+import { useIsGuest } from '../../hooks/access/useIsGuest';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCodeLabel } from '../../hooks/useCodeLabel';
+import { useCodeLabel } from '../../hooks/access/useCodeLabel';
 import { Row } from '../ui/Row';
 
 export function GuestCodeRow() {

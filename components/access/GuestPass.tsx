@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useCodeLabel } from '../../hooks/useCodeLabel';
+import { useCodeLabel } from '../../hooks/access/useCodeLabel';
 import { useServices } from '../../hooks/useServices';
 import { formatCode } from '../../utils/access/guestCode';
 import { invitationText } from '../../utils/access/invitation';

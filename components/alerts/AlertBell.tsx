@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Prayer } from '../../constants/prayers';
-import { useAlertFixes } from '../../hooks/useAlertFixes';
+import { useAlertFixes } from '../../hooks/alerts/useAlertFixes';
 import { useToast, useWrite } from '../../hooks/useOverlays';
 import { useStores } from '../../hooks/useStores';
 import { Icon } from '../ui/Icon';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useAlertStatus } from '../../hooks/useAlertStatus';
+import { useAlertStatus } from '../../hooks/alerts/useAlertStatus';
+import { useNextAlert } from '../../hooks/alerts/useNextAlert';
+import { usePlaceName, usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useNextAlert } from '../../hooks/useNextAlert';
-import { usePlaceName, usePrayerTimes } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { dayAt } from '../../utils/time/calendarDay';
 import { formatClock, formatDay } from '../../utils/time/format';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertStatus } from '../../hooks/useAlertStatus';
-import { usePlaceName } from '../../hooks/usePrayerTimes';
+import { useAlertStatus } from '../../hooks/alerts/useAlertStatus';
+import { usePlaceName } from '../../hooks/times/usePrayerTimes';
 import { Row } from '../ui/Row';
 
 type AlertSummaryRowProps = { onPress?: () => void };

@@ -1,4 +1,4 @@
-import { useAlertStatus } from '../../hooks/useAlertStatus';
+import { useAlertStatus } from '../../hooks/alerts/useAlertStatus';
 import { FaultBanner } from './FaultBanner';
 import { InvitationCard } from './InvitationCard';
 import { QuietBanner } from './QuietBanner';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAlertFixes } from '../../hooks/useAlertFixes';
+import { useAlertFixes } from '../../hooks/alerts/useAlertFixes';
 import type { AlertFault } from '../../utils/alerts/faults';
 import { Banner } from '../ui/Banner';
 import type { IconName } from '../ui/Icon';

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertFixes } from '../../hooks/useAlertFixes';
+import { useAlertFixes } from '../../hooks/alerts/useAlertFixes';
 import { useInSight } from '../../hooks/useInSight';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useLargeText } from '../../hooks/useTheme';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useQuiet } from '../../hooks/useQuiet';
+import { useQuiet } from '../../hooks/alerts/useQuiet';
 import { Banner } from '../ui/Banner';
 
 export function QuietBanner() {

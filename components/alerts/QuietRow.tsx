@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQuiet } from '../../hooks/useQuiet';
+import { useQuiet } from '../../hooks/alerts/useQuiet';
 import { QUIET_HOURS } from '../../utils/alerts/quiet';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';

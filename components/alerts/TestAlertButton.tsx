@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useNextAlert } from '../../hooks/useNextAlert';
+import { useNextAlert } from '../../hooks/alerts/useNextAlert';
+import { useTestAlert } from '../../hooks/alerts/useTestAlert';
 import { useToast } from '../../hooks/useOverlays';
-import { useTestAlert } from '../../hooks/useTestAlert';
 import { PHONE_TONE } from '../../utils/alerts/sounds';
 import { Button } from '../ui/Button';
 

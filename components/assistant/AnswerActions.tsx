@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useAddNote } from '../../hooks/useAddNote';
+import { useAddNote } from '../../hooks/notes/useAddNote';
 import { useToast } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import { Icon } from '../ui/Icon';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { QUESTION_LIMIT } from '../../api/contract';
 import { RADIUS, SHADOW, SPACE } from '../../constants/layout';
-import { useAsk } from '../../hooks/useAsk';
+import { useAsk } from '../../hooks/online/useAsk';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStores } from '../../hooks/useStores';
 import { isAskable } from '../../utils/assistant/chatMessage';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { useAsk } from '../../hooks/useAsk';
+import { useAsk } from '../../hooks/online/useAsk';
 import { usePalette } from '../../hooks/useTheme';
 import type { Failure } from '../../services/backend';
 import type { ChatMessage } from '../../utils/assistant/chatMessage';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAsk } from '../../hooks/useAsk';
+import { useAsk } from '../../hooks/online/useAsk';
 import { Chips } from '../ui/Chips';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { isArefeNearMecca } from '../../utils/guide/arefe';
 import { Banner } from '../ui/Banner';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ROUNDS } from '../../constants/rites';
-import { useProgress } from '../../hooks/useGuide';
-import { useRoundCounter } from '../../hooks/useRoundCounter';
+import { useProgress } from '../../hooks/guide/useGuide';
+import { useRoundCounter } from '../../hooks/guide/useRoundCounter';
 import { roundAdvice } from '../../utils/guide/roundAdvice';
 import type { Step } from '../../utils/guide/steps';
 import { Button } from '../ui/Button';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { type Gradient, TILE_GRADIENTS } from '../../constants/palettes';
-import { useProgress, useRiteSteps } from '../../hooks/useGuide';
+import { useProgress, useRiteSteps } from '../../hooks/guide/useGuide';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStores } from '../../hooks/useStores';
 import { useLargeText } from '../../hooks/useTheme';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTurnToStep } from '../../hooks/useTurnToStep';
+import { useTurnToStep } from '../../hooks/guide/useTurnToStep';
 import type { Step } from '../../utils/guide/steps';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';

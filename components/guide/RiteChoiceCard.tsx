@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { HAJJ_TYPES } from '../../constants/rites';
-import { useGuideChoice } from '../../hooks/useGuide';
+import { useGuideChoice } from '../../hooks/guide/useGuide';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStores } from '../../hooks/useStores';
 import { bundledGuide } from '../../utils/guide/content';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useGuideChoice } from '../../hooks/useGuide';
+import { useGuideChoice } from '../../hooks/guide/useGuide';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useStores } from '../../hooks/useStores';
 import type { Step } from '../../utils/guide/steps';

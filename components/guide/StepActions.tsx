@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ROUNDS } from '../../constants/rites';
-import { useProgress } from '../../hooks/useGuide';
+import { useProgress } from '../../hooks/guide/useGuide';
+import { useTurnToStep } from '../../hooks/guide/useTurnToStep';
 import { useConfirm } from '../../hooks/useOverlays';
 import { useStores } from '../../hooks/useStores';
-import { useTurnToStep } from '../../hooks/useTurnToStep';
 import {
   canSkip,
   isOver,

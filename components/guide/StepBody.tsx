@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useProgress } from '../../hooks/useGuide';
+import { useProgress } from '../../hooks/guide/useGuide';
 import { statusOf } from '../../utils/guide/progress';
 import type { Step } from '../../utils/guide/steps';
 import { Badge } from '../ui/Badge';

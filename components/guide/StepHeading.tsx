@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import type { Ink } from '../../constants/palettes';
-import { useProgress } from '../../hooks/useGuide';
+import { useProgress } from '../../hooks/guide/useGuide';
 import { isOver, numberedSteps, statusOf } from '../../utils/guide/progress';
 import type { Step } from '../../utils/guide/steps';
 import { Badge } from '../ui/Badge';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useProgress } from '../../hooks/useGuide';
+import { useProgress } from '../../hooks/guide/useGuide';
 import { useLargeText } from '../../hooks/useTheme';
 import { isOver, progressOf, statusOf } from '../../utils/guide/progress';
 import type { Step } from '../../utils/guide/steps';

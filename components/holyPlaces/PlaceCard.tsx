@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useHolyPlaceDistance } from '../../hooks/useHolyPlaceDistance';
+import { useHolyPlaceDistance } from '../../hooks/holyPlaces/useHolyPlaceDistance';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { HolyPlace } from '../../utils/holyPlaces/holyPlace';
 import { Card } from '../ui/Card';

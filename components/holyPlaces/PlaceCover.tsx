@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useHolyPlaceDistance } from '../../hooks/useHolyPlaceDistance';
+import { useHolyPlaceDistance } from '../../hooks/holyPlaces/useHolyPlaceDistance';
+import { useLiveFix } from '../../hooks/place/useLiveFix';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useLiveFix } from '../../hooks/useLiveFix';
 import type { HolyPlace } from '../../utils/holyPlaces/holyPlace';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

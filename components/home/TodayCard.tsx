@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { CalendarName } from '../times/CalendarName';
 import { TimesGrid } from '../times/TimesGrid';
 import { Card } from '../ui/Card';

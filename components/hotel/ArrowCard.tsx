@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useCompass } from '../../hooks/useCompass';
+import { useCompass } from '../../hooks/qibla/useCompass';
 import { type Coordinates, initialBearing } from '../../utils/geo/coordinates';
 import { sideOf, windOf } from '../../utils/hotel/wayBack';
 import { CompassWarning } from '../compass/CompassWarning';

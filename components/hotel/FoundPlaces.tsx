@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundPlace } from '../../api/contract';
-import { useChooseHotelSpot } from '../../hooks/useChooseHotelSpot';
+import { useChooseHotelSpot } from '../../hooks/hotel/useChooseHotelSpot';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';

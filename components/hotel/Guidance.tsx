@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMapAvailable } from '../../hooks/useMapAvailable';
-import type { WalkingRoute } from '../../hooks/useWalkingRoute';
+import type { WalkingRoute } from '../../hooks/hotel/useWalkingRoute';
+import { useMapAvailable } from '../../hooks/place/useMapAvailable';
 import { distanceKm, type Fix } from '../../utils/geo/coordinates';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { walkLeft } from '../../utils/hotel/walkLeft';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import type { LivePosition } from '../../hooks/useLivePosition';
+import type { LivePosition } from '../../hooks/place/useLivePosition';
 import { usePalette } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useWalkingRoute } from '../../hooks/hotel/useWalkingRoute';
+import { useLivePosition } from '../../hooks/place/useLivePosition';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useLivePosition } from '../../hooks/useLivePosition';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
-import { useWalkingRoute } from '../../hooks/useWalkingRoute';
 import { directionsLink } from '../../utils/geo/directionsLink';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { hasArrived } from '../../utils/hotel/wayBack';

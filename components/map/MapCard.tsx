@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
-import { useMapAvailable } from '../../hooks/useMapAvailable';
+import { useMapAvailable } from '../../hooks/place/useMapAvailable';
 import { useServices } from '../../hooks/useServices';
 import { usePalette } from '../../hooks/useTheme';
 import type { MapViewProps } from '../../services/map';

@@ -2,8 +2,8 @@ import { type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useNoteTyping } from '../../hooks/useNoteTyping';
-import type { NoteDraft } from '../../stores/noteDraft';
+import { useNoteTyping } from '../../hooks/notes/useNoteTyping';
+import type { NoteDraft } from '../../stores/notes/noteDraft';
 import { Input } from '../ui/Input';
 
 type BodyInputProps = { draft: NoteDraft; body: string; ref: RefObject<TextInput | null> };

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useChecklist } from '../../hooks/useChecklist';
-import { useKeepInView } from '../../hooks/useKeepInView';
-import type { NoteDraft } from '../../stores/noteDraft';
+import { useChecklist } from '../../hooks/notes/useChecklist';
+import { useKeepInView } from '../../hooks/notes/useKeepInView';
+import type { NoteDraft } from '../../stores/notes/noteDraft';
 import { readItems } from '../../utils/notes/checklist';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import type { ChecklistActions } from '../../hooks/useChecklist';
+import type { ChecklistActions } from '../../hooks/notes/useChecklist';
 import { usePalette } from '../../hooks/useTheme';
 import type { Band } from '../../utils/layout/offsetToShow';
 import type { ChecklistItem } from '../../utils/notes/checklist';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NOTE_STARTERS } from '../../constants/noteStarters';
-import { useNewNote } from '../../hooks/useNewNote';
+import { useNewNote } from '../../hooks/notes/useNewNote';
 import type { Note } from '../../utils/notes/note';
 import { Chips } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
+import { useShareNotes } from '../../hooks/notes/useShareNotes';
 import { useLeave } from '../../hooks/useLeave';
 import { useConfirm, useWrite } from '../../hooks/useOverlays';
-import { useShareNotes } from '../../hooks/useShareNotes';
 import { useStores } from '../../hooks/useStores';
 import { withoutBlankItems } from '../../utils/notes/checklist';
 import { isEmptyNote, type Note, type NoteChange } from '../../utils/notes/note';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useNoteTyping } from '../../hooks/useNoteTyping';
-import type { NoteDraft } from '../../stores/noteDraft';
+import { useNoteTyping } from '../../hooks/notes/useNoteTyping';
+import type { NoteDraft } from '../../stores/notes/noteDraft';
 import { Input } from '../ui/Input';
 import { paragraphStyle } from './paragraphStyle';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePlaceName, usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { usePlaceName, usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { formatClock } from '../../utils/time/format';
 import { namedZone } from '../../utils/time/zone';
 import { Banner } from '../ui/Banner';

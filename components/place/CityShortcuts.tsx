@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useFollowPhone } from '../../hooks/useFollowPhone';
+import { useFollowPhone } from '../../hooks/place/useFollowPhone';
 import { useStores } from '../../hooks/useStores';
 import type { City } from '../../utils/cities/city';
 import { MECCA, MEDINA } from '../../utils/cities/holyCities';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useFollowPhone } from '../../hooks/useFollowPhone';
+import { useFollowPhone } from '../../hooks/place/useFollowPhone';
+import { usePlaceName, usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { useLanguage } from '../../hooks/useLanguage';
-import { usePlaceName, usePrayerTimes } from '../../hooks/usePrayerTimes';
 import { useStores } from '../../hooks/useStores';
 import { cityName } from '../../utils/cities/city';
 import { nearestCity } from '../../utils/cities/nearestCity';

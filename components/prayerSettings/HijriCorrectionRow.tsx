@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useHijriLabel } from '../../hooks/useHijriLabel';
-import { usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { useHijriLabel } from '../../hooks/times/useHijriLabel';
+import { usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import type { PrayerSettings } from '../../utils/prayer/settings';
 import { addDays } from '../../utils/time/calendarDay';
 import { PickerRow } from '../ui/PickerRow';

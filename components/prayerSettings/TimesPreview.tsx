@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { PRAYERS } from '../../constants/prayers';
-import { usePlaceName, usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { usePlaceName, usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import type { PrayerSettings } from '../../utils/prayer/settings';
 import { timetableFor } from '../../utils/prayer/timetable';
 import { formatClock } from '../../utils/time/format';

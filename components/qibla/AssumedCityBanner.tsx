@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { LivePosition } from '../../hooks/useLivePosition';
+import type { LivePosition } from '../../hooks/place/useLivePosition';
 import { Banner } from '../ui/Banner';
 
 type AssumedCityBannerProps = { city: string; location: LivePosition; inDoubt?: boolean };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import type { LivePosition } from '../../hooks/place/useLivePosition';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { LivePosition } from '../../hooks/useLivePosition';
 import { useServices } from '../../hooks/useServices';
 import { formatDistance } from '../../utils/geo/formatDistance';
 import type { Qibla } from '../../utils/qibla/qibla';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCompass } from '../../hooks/useCompass';
+import { useCompass } from '../../hooks/qibla/useCompass';
+import { useSpokenTurn, useTurn } from '../../hooks/qibla/useTurn';
 import { useServices } from '../../hooks/useServices';
-import { useSpokenTurn, useTurn } from '../../hooks/useTurn';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { formatBearing } from '../../utils/geo/formatBearing';
 import { CompassWarning } from '../compass/CompassWarning';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { useLanguage } from '../../hooks/useLanguage';
-import { usePrayerTimes } from '../../hooks/usePrayerTimes';
 import { useLargeText } from '../../hooks/useTheme';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { formatBearing } from '../../utils/geo/formatBearing';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOW, SPACE } from '../../constants/layout';
-import { usePlayer } from '../../hooks/usePlayer';
+import { usePlayer } from '../../hooks/quran/usePlayer';
 import { useLargeText } from '../../hooks/useTheme';
 import { verseOf } from '../../utils/quran/tracks';
 import { Card } from '../ui/Card';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import meaning from '../../assets/quran/meaning.json';
 import { SPACE } from '../../constants/layout';
 import { TANZIL_URL } from '../../constants/quran';
-import { useNeighbourSurahs } from '../../hooks/useNeighbourSurahs';
+import { useNeighbourSurahs } from '../../hooks/quran/useNeighbourSurahs';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { surahName } from '../../utils/quran/surahs';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { useLanding } from '../../hooks/useLanding';
+import { useLanding } from '../../hooks/quran/useLanding';
+import type { VerseListRef } from '../../hooks/quran/useVerseScrolling';
 import { useStores } from '../../hooks/useStores';
-import type { VerseListRef } from '../../hooks/useVerseScrolling';
 import type { Surah } from '../../utils/quran/surah';
 import { loadVerses, type ReaderVerse, withMeaningRuns } from '../../utils/quran/verses';
 import { List } from '../ui/List';

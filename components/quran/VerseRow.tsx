@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useReaderType } from '../../hooks/useReaderType';
+import { useReaderType } from '../../hooks/quran/useReaderType';
 import { meaningRange, type ReaderVerse, withPauseMarksHeld } from '../../utils/quran/verses';
 import { ArabicText } from '../ui/ArabicText';
 import { Text } from '../ui/Text';

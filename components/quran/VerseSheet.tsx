@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAddNote } from '../../hooks/useAddNote';
+import { useAddNote } from '../../hooks/notes/useAddNote';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { PRAYER_ICONS } from '../../constants/prayers';
-import { usePrayerTimes } from '../../hooks/usePrayerTimes';
+import { usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { useLargeText, usePalette } from '../../hooks/useTheme';
 import { eventsFrom } from '../../utils/prayer/events';
 import type { CalendarDay } from '../../utils/time/calendarDay';

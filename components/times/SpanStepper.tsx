@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useHijriLabel } from '../../hooks/useHijriLabel';
+import { useHijriLabel } from '../../hooks/times/useHijriLabel';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { CalendarDay } from '../../utils/time/calendarDay';
 import { formatSpan, type Span, stepSpan } from '../../utils/time/span';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useWrite } from '../../hooks/useOverlays';
 import { useStores } from '../../hooks/useStores';
-import { TALK_MODES } from '../../stores/translateSettingsStore';
+import { TALK_MODES } from '../../stores/translate/translateSettingsStore';
 import { Segmented } from '../ui/Segmented';
 
 export function ModeSwitch() {

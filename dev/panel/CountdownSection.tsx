@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { SECOND_MS } from '../../constants/time';
 import { formatCountdown } from '../../utils/time/format';
-import type { StandIns } from '../standIns';
+import type { PreviewServices } from '../previewServices';
 
-type CountdownSectionProps = Pick<StandIns, 'clock' | 'countdown'>;
+type CountdownSectionProps = Pick<PreviewServices, 'clock' | 'countdown'>;
 
 export function CountdownSection({ clock, countdown }: CountdownSectionProps) {
   const week = useStore(countdown.stored);

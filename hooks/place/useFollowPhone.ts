@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast } from '../useOverlays';
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
+
+/** "Use my location". It resolves to whether that worked, and tells the pilgrim why if not. */
+export function useFollowPhone() {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { place } = useStores();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [locating, setLocating] = useState(false);
+
+  async function offerSettings() {
+    const agreed = await confirm({
+      title: t('location.blocked.title'),
+      message: t('location.blocked.message'),
+      confirmLabel: t('common.openSettings'),
+    });
+    if (agreed) await links.openAppSettings();
+  }
+
+  async function followPhone(): Promise<boolean> {
+    setLocating(true);
+    const outcome = await place.followPhone();
+    setLocating(false);
+    if (outcome === 'found') return true;
+
+    if (place.getState().permission === 'blocked') await offerSettings();
+    else toast(t(`location.${outcome}`));
+    return false;
+  }
+
+  return { locating, followPhone, label: t(locating ? 'location.locating' : 'location.use') };
+}
