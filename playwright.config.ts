@@ -14,7 +14,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     launchOptions: {
-      executablePath: String(process.env.CHROMIUM_PATH ?? '/usr/bin/chromium'),
+      executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
       args: [
         '--disable-background-networking',
         '--disable-component-update',

@@ -16,7 +16,7 @@ export const READER_SIZE = { smallest: 80, usual: 100, largest: 180, step: 20 } 
 
 export const TANZIL_URL = 'https://tanzil.net';
 
-export type Parchment = { page: Gradient; highlight: string };
+type Parchment = { page: Gradient; highlight: string };
 
 const PALE: Parchment = { page: ['#FAEFD6', '#FDF6E4'], highlight: '#F5E2B3' };
 

@@ -6,7 +6,7 @@ export const FONTS = {
   quran: 'AmiriQuran_400Regular',
 } as const;
 
-export type TypeStyle = {
+type TypeStyle = {
   font: string;
   size: number;
   /** Line height as a multiple of the size. */

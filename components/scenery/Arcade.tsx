@@ -25,7 +25,7 @@ export function Arcade({ x, arches }: ArcadeProps) {
   return (
     <G transform={`translate(${x - width / 2} ${ARCADE_ROOF})`}>
       <Rect width={width} height={HEIGHT} fill={scene.walls} />
-      <Rect x={-2} width={width + 4} height={4} fill={scene.shade} />
+      <Path fill={scene.shade} d={`M-2 0H${width + 2}v4H-2z`} />
       <Path fill={scene.arches} opacity={0.85} d={openings.join('')} />
     </G>
   );

@@ -1,4 +1,4 @@
-import { G, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import { Dome } from './Dome';
 
@@ -9,11 +9,14 @@ export function GreenDome({ x }: GreenDomeProps) {
   const { scene } = usePalette();
   return (
     <G transform={`translate(${x} 94)`}>
-      <Rect x={-29} y={2} width={58} height={20} fill={scene.dome} />
-      <Rect x={-32} width={64} height={4} fill={scene.shade} />
-      {[-20, -8, 4, 16].map((left) => (
-        <Rect key={left} x={left} y={8} width={4} height={9} rx={2} fill={scene.arches} />
-      ))}
+      <Path fill={scene.dome} d="M-29 2h58v20h-58z" />
+      <Path fill={scene.shade} d="M-32 0h64v4h-64z" />
+      <Path
+        stroke={scene.arches}
+        strokeWidth={4}
+        strokeLinecap="round"
+        d="M-18 10v5M-6 10v5M6 10v5M18 10v5"
+      />
       <Dome x={0} y={0} radius={29} green />
     </G>
   );

@@ -1,4 +1,4 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import { CANVAS } from './canvas';
 
@@ -22,7 +22,12 @@ export function Minaret({ x, height }: MinaretProps) {
         fill={scene.shade}
         d={`M-9 ${lowerBalcony - 3}h18l-3 6h-12zM-7 ${upperBalcony - 3}h14l-2.5 5h-9z`}
       />
-      <Rect x={-1} y={-0.58 * height} width={2} height={7} rx={1} fill={scene.arches} />
+      <Path
+        stroke={scene.arches}
+        strokeWidth={2}
+        strokeLinecap="round"
+        d={`M0 ${1 - 0.58 * height}v5`}
+      />
       <Circle cy={tip - 2.5} r={1.7} fill={scene.arches} />
     </G>
   );

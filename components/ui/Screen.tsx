@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,7 +44,7 @@ export function Screen(props: ScreenProps) {
   } = props;
   const { page } = usePalette();
   const insets = useSafeAreaInsets();
-  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const inTabs = use(TabBarLayoutContext) !== undefined;
 
   const foot = { paddingBottom: insets.bottom + (inTabs ? PILL_CLEARANCE : 0) + SPACE.md };
   const hasBack = back && !inTabs;

@@ -8,7 +8,7 @@ import type { GuestBackend } from '../online/guestBackend';
 /** `silence` sent nothing; `noSpeech` is the server's word on a recording that was sent. */
 export type TurnFault = Failure | 'silence' | 'microphone';
 
-export type Turn = {
+type Turn = {
   direction: Direction;
   /** False while a finger holds the turn open. */
   endsOnSilence: boolean;

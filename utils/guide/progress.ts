@@ -22,7 +22,7 @@ export function withoutRound(before: StepProgress): StepProgress {
   return { ...before, rounds: Math.max(before.rounds - 1, 0), done: false };
 }
 
-export type StepStatus = 'waiting' | 'counting' | 'done' | 'doneEarly';
+type StepStatus = 'waiting' | 'counting' | 'done' | 'doneEarly';
 
 export function statusOf(progress: Progress, { key, replacedBy }: Step): StepStatus {
   const { done, rounds } = progressOf(progress, key);

@@ -3,7 +3,7 @@ import type { Place } from './place';
 
 const PLAINLY_ELSEWHERE_KM = 50;
 
-export type PlaceDoubt = 'elsewhere' | 'zoneChanged' | 'locationOff' | 'chosenCity';
+type PlaceDoubt = 'elsewhere' | 'zoneChanged' | 'locationOff' | 'chosenCity';
 
 type PhoneKnows = { fix: Fix | null; zoneName: string; locationAllowed: boolean };
 

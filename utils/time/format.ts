@@ -17,7 +17,7 @@ const DAY_PATTERNS = {
   dayNumber: { tr: 'D', en: 'D' },
 };
 
-export type DayPattern = keyof typeof DAY_PATTERNS;
+type DayPattern = keyof typeof DAY_PATTERNS;
 
 export function formatDay(day: CalendarDay, pattern: DayPattern, language: Language): string {
   return dayjs.utc(day).locale(language).format(DAY_PATTERNS[pattern][language]);
