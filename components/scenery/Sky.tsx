@@ -4,9 +4,11 @@ import { usePalette } from '../../hooks/useTheme';
 
 export function Sky() {
   const { skyTop, skyHorizon, page } = usePalette();
+  // Seen only in the gutters beside the cards, the full horizon would glare.
+  const softHorizon = `${skyHorizon}99`;
   return (
     <LinearGradient
-      colors={[skyTop, skyTop, skyHorizon, page]}
+      colors={[skyTop, skyTop, softHorizon, page]}
       locations={[0, 0.2, 0.62, 1]}
       style={styles.sky}
     />
