@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: '__tests__/e2e/flows', testMatch: '*.ts' },
     { name: 'scenes', testDir: '__tests__/e2e/scenes', testMatch: '*.ts' },
+    { name: 'screenshots', testDir: '__tests__/e2e/screenshots', testMatch: '*.ts' },
   ],
   webServer: {
     command: 'npm run dev',

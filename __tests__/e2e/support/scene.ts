@@ -19,7 +19,7 @@ const SIZES = [
   { name: 'whole-200', width: 360, height: 1920, textScale: 2 },
 ];
 
-async function settle(page) {
+export async function settle(page) {
   await page.waitForTimeout(250);
   await page.evaluate(() => new Promise((done) => requestIdleCallback(done, { timeout: 2000 })));
 }
