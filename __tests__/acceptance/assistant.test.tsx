@@ -49,7 +49,7 @@ test('a suggested question is answered, with the notice about rulings', async ()
   await tap('Umre nasıl yapılır?');
   await tap('Kabul ediyorum');
   expect(screen.getByText(ANSWER)).toBeVisible();
-  expect(screen.getByText(/kafile hocanıza/)).toBeVisible();
+  expect(screen.getByText(/din görevlinize/)).toBeVisible();
 });
 
 test('a question left pending by a restart has failed, and its retry needs no new consent', async () => {

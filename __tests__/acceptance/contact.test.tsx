@@ -15,7 +15,7 @@ test("Call opens the dialer with the operator's number", async () => {
 test.each([
   ['WhatsApp', 'https://wa.me/905320000000'],
   ['E-posta', 'mailto:bilgi@example.com'],
-  ['Suudi Arabistan nöbetçi hattı', 'tel:+966500000000'],
+  ['Suudi Arabistan yetkilisi', 'tel:+966500000000'],
   ['Acil çağrı merkezi', 'tel:911'],
   ['Ambulans', 'tel:997'],
   ['Konsolosluk Çağrı Merkezi', 'tel:+903122922929'],

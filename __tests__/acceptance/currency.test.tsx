@@ -44,7 +44,7 @@ describe('at ten lira to the riyal', () => {
 
   test('a refused amount shows the reason and no result', async () => {
     await type('Tutar (SAR)', '2000000');
-    expect(screen.getByText('Tutar en çok 1.000.000 olabilir.')).toBeVisible();
+    expect(screen.getByText('Tutar en fazla 1.000.000 olabilir.')).toBeVisible();
     expect(screen.queryByText(/,00$/)).toBeNull();
   });
 

@@ -65,7 +65,7 @@ test('one tap switches the speaker, and another ends the turn', async () => {
 });
 
 test.each([
-  ['ending it', () => tap('Kapat')],
+  ['ending it', () => tap('Bitir')],
   ['leaving', () => tap('Geri')],
   ['opening another screen', (phone) => followLink(phone, 'phrases')],
   ['backgrounding', (phone) => turnKnobs(phone, { active: false })],

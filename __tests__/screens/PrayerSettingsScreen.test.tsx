@@ -64,7 +64,7 @@ test('a failed save is shown, and the changes can be saved again', async () => {
 describe('the calculation', () => {
   async function pickHanafiAsr() {
     await tap(/^İkindi hesabı/);
-    await tap(/Hanefî/, 'radio');
+    await tap(/^Asr-ı sânî/, 'radio');
   }
 
   test('shows the time that a change would give before it is saved', async () => {

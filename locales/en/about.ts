@@ -4,7 +4,7 @@ export const about: typeof turkish = {
   title: 'About',
   summary: 'Privacy, credits and version',
   version: 'Version {{version}}',
-  promise: 'It needs no account and shows no ads.',
+  promise: 'No account and no ads.',
   stays: {
     title: 'What stays on your phone',
     message:
@@ -39,7 +39,7 @@ export const about: typeof turkish = {
     label: 'Erase my data',
     title: 'Erase all your data?',
     message:
-      'Your notes, hotel, history, settings and guest code are erased, and the alerts and countdown that are set are removed. This cannot be undone.',
+      'Your notes, hotel, history, settings and guest code are erased, and your alerts and countdown are removed. This cannot be undone.',
     confirm: 'Erase everything',
     failed: 'Your data could not be erased. Try again.',
   },

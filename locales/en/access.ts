@@ -4,8 +4,7 @@ export const access: typeof turkish = {
   title: 'Guest code',
   gate: {
     title: 'Your guest code',
-    message:
-      'This part is for guests of {{operator}}. Enter the code that you were given, just once.',
+    message: 'This section is for guests of {{operator}}. You only enter your code once.',
   },
   card: {
     title: 'For guests of {{operator}}',
@@ -31,7 +30,7 @@ export const access: typeof turkish = {
   guestOf: 'Guest of {{operator}}',
   newCode: 'Enter a new code',
   passOn: 'Share the invitation',
-  passOnDetail: 'Send it to someone who travels with you',
+  passOnDetail: 'Send it to a travelling companion',
   invitation: [
     '{{operator}} invites you to Refik, your Hajj and Umrah companion.',
     'Your guest code: {{code}}',

@@ -42,8 +42,11 @@ export const alerts: typeof turkish = {
     automatic: 'Umm al-Qura near Mecca and Medina, Diyanet elsewhere',
     asr: 'Asr school',
     asrSchools: {
-      standard: { label: 'Standard', detail: 'As in the Diyanet and Umm al-Qura calendars' },
-      hanafi: { label: 'Hanafi', detail: 'Later than those calendars' },
+      standard: {
+        label: 'Standard (Diyanet calendar)',
+        detail: 'When the adhan is called in Türkiye, Mecca and Medina',
+      },
+      hanafi: { label: 'Later (asr al-thani)', detail: "After the mosque's adhan" },
     },
     hijri: 'Hijri date',
     corrections: { '-1': 'One day back', '0': 'No correction', '1': 'One day ahead' },
@@ -57,8 +60,8 @@ export const alerts: typeof turkish = {
   },
   quiet: {
     title: 'Quiet',
-    summary: 'For the mosque or a flight',
-    explanation: 'Alerts come without sound for this long. Then sound returns by itself.',
+    summary: 'Mute in the mosque or in flight',
+    explanation: 'Alerts come without sound for the time you choose. Then sound returns by itself.',
     hours: { 1: '1 hour', 3: '3 hours', 8: '8 hours' },
     until: 'Alerts are quiet until {{time}}',
     end: 'Turn sound on now',
@@ -102,7 +105,7 @@ export const alerts: typeof turkish = {
     readyUntil: '{{city}} · until {{date}}',
     checking: 'Setting alerts',
     allOff: 'Alerts are off',
-    allOffDetail: 'Turn on the ones that you want in Prayer settings',
+    allOffDetail: 'Turn on the prayers that you want alerts for',
     permission: 'Notifications',
     exact: 'Exact alarms',
     sound: 'Notification sound',

@@ -31,7 +31,7 @@ export const common: typeof turkish = {
   storageFailure: {
     title: 'Your records could not be opened',
     message:
-      'Nothing was deleted. Free some space on the phone and try again. If it goes on, call your agency, and do not delete the app.',
+      'Nothing was deleted. Free some space on the phone and try again. If it goes on, call your operator, and do not delete the app.',
   },
   prayers: {
     imsak: 'Imsak',

@@ -6,6 +6,7 @@ export const contact: typeof turkish = {
   phone: 'Call',
   email: 'E-mail',
   dutyPhone: 'Duty line in Saudi Arabia',
+  callOperator: 'Call your operator',
   emergencyTitle: 'Emergency numbers in Saudi Arabia',
   helpTitle: 'Help lines',
   numbers: {

@@ -4,7 +4,7 @@ export const features: typeof turkish = {
   Guide: {
     short: 'Guide',
     title: 'Hajj and Umrah guide',
-    summary: 'The rites, intentions and prayers, step by step',
+    summary: 'The rites, intentions and supplications, step by step',
   },
   Hotel: { short: 'My hotel', title: 'My hotel', summary: 'Save your hotel and find the way back' },
   Quran: {
@@ -29,6 +29,6 @@ export const features: typeof turkish = {
     title: 'Assistant',
     summary: 'Questions on Hajj, Umrah and travel',
   },
-  Contact: { short: 'Contact', title: 'Contact', summary: 'Your agency and emergency numbers' },
+  Contact: { short: 'Contact', title: 'Contact', summary: 'Your operator and emergency numbers' },
   needsCode: 'Opens with the guest code',
 };

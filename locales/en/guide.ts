@@ -10,7 +10,7 @@ export const guide: typeof turkish = {
     kiran: 'Qiran Hajj',
     voluntary: 'Voluntary tawaf',
   },
-  hajjType: 'Your kind of Hajj',
+  hajjType: 'Your type of Hajj',
   hajjTypeMatters:
     "It decides when you cut your hair. If unsure, ask your group's religious guide.",
   stepsDone: '{{doneCount}} / {{total}} steps',
@@ -63,7 +63,7 @@ export const guide: typeof turkish = {
     skip: 'Skip',
     previous: 'Previous step',
     next: 'Next step',
-    toList: 'To the guide',
+    toList: 'Back to guide',
   },
   noSuchStep: {
     title: 'No such step',

@@ -12,5 +12,5 @@ export const home: typeof turkish = {
   nextTomorrow: 'Next, tomorrow',
   timeLeft: '{{hours}} h {{minutes}} min left',
   travelTools: 'Travel',
-  agencyAndApp: 'Agency and app',
+  agencyAndApp: 'Operator and app',
 };

@@ -9,7 +9,7 @@ export const hotel: typeof turkish = {
   map: 'The hotel on the map',
   mapDataCredit: 'Data: © OpenStreetMap contributors',
   takeMeThere: 'Take me there',
-  spot: 'Where is it?',
+  spot: 'Hotel location',
   itIsHere: 'My hotel is here',
   empty: {
     title: 'Save your hotel',
@@ -43,7 +43,7 @@ export const hotel: typeof turkish = {
   rough: {
     title: 'Your position may be {{distance}} out',
     message:
-      "Step into the open and wait a moment. If it stays so, turn on precise location in the phone's settings.",
+      "Step into the open and wait a moment. If that does not help, turn on precise location in the phone's settings.",
     warning:
       "Saved like this, it could lead you back to the wrong street. Go to the hotel's door and wait a moment.",
     useAnyway: 'Use it anyway',
@@ -51,7 +51,7 @@ export const hotel: typeof turkish = {
   },
   here: {
     found: 'Position found',
-    accuracy: 'It is good to about {{distance}}. Confirm if you are at the hotel.',
+    accuracy: 'It is accurate to about {{distance}}. Confirm if you are at the hotel.',
   },
   pin: {
     hint: 'Tap where your hotel is on the map.',
@@ -61,7 +61,7 @@ export const hotel: typeof turkish = {
     noMap: {
       title: 'The map cannot open now',
       message:
-        'Connect to the internet. If you are at the hotel, go back and choose "I am at the hotel now".',
+        'Connect to the internet. If you are at the hotel, go back and choose “I am at the hotel now”.',
     },
   },
   search: {
@@ -127,7 +127,7 @@ export const hotel: typeof turkish = {
   },
   arrived: {
     title: 'You are at your hotel',
-    message: 'The place that you saved is right beside you.',
+    message: 'Once you walk away, the route back shows here.',
   },
   driver: {
     title: 'Show a driver',

@@ -35,7 +35,7 @@ export const notes: typeof turkish = {
   ],
   loadFailed: 'Your notes could not be opened. None was deleted; try again.',
   unsavedInList:
-    'Your latest writing could not be saved. Without closing the app, free some space and try again.',
+    'Your latest changes could not be saved. Without closing the app, free some space and try again.',
   note: 'Note',
   title: 'Title',
   body: 'Your note',
@@ -61,7 +61,7 @@ export const notes: typeof turkish = {
   },
   leaving: {
     title: 'The note is not saved',
-    message: 'Unless you free some space, your latest writing is lost when the app closes.',
+    message: 'Unless you free some space, your latest changes are lost when the app closes.',
     confirmLabel: 'Leave anyway',
   },
   checklist: 'Checklist',

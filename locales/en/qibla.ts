@@ -49,7 +49,8 @@ export const qibla: typeof turkish = {
     title: 'The qibla needs your exact location',
     refused: 'This close to the Kaaba, the direction differs from one district to the next.',
     searching: "Looking for you. Turn on the phone's location, and go to a window or outside.",
-    rough: 'Your location is too rough. Go outside, or turn on precise location in settings.',
+    rough:
+      'Your location is not precise enough. Go outside, or turn on precise location in settings.',
   },
   assumed: {
     zoneChanged: "Your phone's time zone has changed. The qibla depends on where you are now.",
@@ -65,7 +66,7 @@ export const qibla: typeof turkish = {
     turn: {
       title: 'Turn slowly',
       message:
-        'When the Kaaba reaches the mark at the top, the dial changes colour and the phone taps once.',
+        'When the Kaaba reaches the mark at the top, the dial changes colour and the phone vibrates once.',
     },
     sun: {
       title: 'Check against the sun',

@@ -14,7 +14,7 @@ export const translate: typeof turkish = {
     fr: 'French',
     de: 'German',
   },
-  mode: 'Way of talking',
+  mode: 'Mode',
   modes: {
     hold: {
       name: 'Hold to talk',
@@ -39,7 +39,7 @@ export const translate: typeof turkish = {
   readAloud: 'Play aloud',
   stopVoice: 'Stop the voice',
   showLarge: 'Show full screen',
-  offline: 'Voice translation needs a connection. You can still show the ready phrases.',
+  offline: 'Voice translation needs a connection. The phrasebook still works.',
   faults: {
     silence: 'No speech was heard. Keep the button held down and speak close to the phone.',
     abandoned: 'Nobody has spoken for a while, so the microphone was closed.',
@@ -53,8 +53,8 @@ export const translate: typeof turkish = {
     message: 'Every translation on this screen is deleted. Those you saved to notes are kept.',
   },
   phrases: {
-    title: 'Ready phrases',
-    summary: 'To show with no connection',
+    title: 'Phrasebook',
+    summary: 'Needs no internet',
     topics: {
       lost: 'When lost',
       pharmacy: 'Pharmacy and health',

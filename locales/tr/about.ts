@@ -2,7 +2,7 @@ export const about = {
   title: 'Hakkında',
   summary: 'Gizlilik, kaynaklar ve sürüm',
   version: 'Sürüm {{version}}',
-  promise: 'Hesap istemez, reklam göstermez.',
+  promise: 'Üyelik istemez, reklam göstermez.',
   stays: {
     title: 'Telefonunuzda kalanlar',
     message:
@@ -12,7 +12,7 @@ export const about = {
     title: 'Telefonunuzdan çıkanlar',
     assistant: {
       what: 'Sorularınız ve sesiniz',
-      when: 'Asistanı veya çeviriyi kullandığınızda, izninizle: acentenizin sunucusuna, oradan yapay zekâ sağlayıcısına. Soruya son 10 mesaj eşlik eder.',
+      when: 'Asistanı veya çeviriyi kullandığınızda, izninizle: acentenizin sunucusuna, oradan yapay zekâ sağlayıcısına. Sorunuzla birlikte son 10 mesaj da gider.',
     },
     hotel: {
       what: 'Aradığınız yer ve konumunuz',
@@ -28,7 +28,7 @@ export const about = {
     },
     code: {
       what: 'Misafir kodunuz',
-      when: 'Kod doğrulanırken, kurlar alınırken ve diğer her istekte: acentenizin sunucusuna. Kod bütün grubun ortak kodudur, sizi tanıtmaz.',
+      when: 'Kod doğrulanırken, kurlar alınırken ve diğer her istekte: acentenizin sunucusuna. Kod bütün kafilede aynıdır; kim olduğunuzu göstermez.',
     },
     footnote:
       'Bağlandığınız her sunucu IP adresinizi görür. Acentenizin sunucusu sizinle ilgili kayıt tutmaz.',
@@ -37,7 +37,7 @@ export const about = {
     label: 'Verilerimi sil',
     title: 'Tüm verileriniz silinsin mi?',
     message:
-      'Notlarınız, oteliniz, geçmişiniz, ayarlarınız ve misafir kodunuz silinir; kurulu uyarılar ve geri sayım kaldırılır. Bu geri alınamaz.',
+      'Notlarınız, oteliniz, geçmişiniz, ayarlarınız ve misafir kodunuz silinir; kurulu uyarılar ve geri sayım kaldırılır. Bu işlem geri alınamaz.',
     confirm: 'Hepsini sil',
     failed: 'Verileriniz silinemedi. Tekrar deneyin.',
   },

@@ -2,8 +2,7 @@ export const access = {
   title: 'Misafir kodu',
   gate: {
     title: 'Misafir kodunuz',
-    message:
-      'Bu bölüm {{operator}} misafirlerine özeldir. Acentenizin verdiği kodu bir kez girmeniz yeterli.',
+    message: 'Bu bölüm {{operator}} misafirlerine özeldir. Kodunuzu bir kez girmeniz yeterli.',
   },
   card: {
     title: '{{operator}} misafirleri için',
@@ -29,7 +28,7 @@ export const access = {
   guestOf: '{{operator}} misafiri',
   newCode: 'Yeni kod girin',
   passOn: 'Daveti paylaş',
-  passOnDetail: 'Birlikte yolculuk ettiğiniz yakınınıza gönderin',
+  passOnDetail: 'Yol arkadaşınıza gönderin',
   invitation: [
     '{{operator}} sizi hac ve umre yol arkadaşınız Refik uygulamasına davet ediyor.',
     'Misafir kodunuz: {{code}}',

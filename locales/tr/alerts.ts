@@ -40,7 +40,10 @@ export const alerts = {
     automatic: "Mekke ve Medine'de Ümmü'l-Kurâ, başka yerde Diyanet",
     asr: 'İkindi hesabı',
     asrSchools: {
-      standard: { label: 'Asr-ı evvel', detail: "Diyanet ve Ümmü'l-Kurâ takvimlerindeki vakit" },
+      standard: {
+        label: 'Asr-ı evvel (Diyanet takvimi)',
+        detail: "Türkiye, Mekke ve Medine'de ezanın okunduğu vakit",
+      },
       hanafi: { label: 'Asr-ı sânî', detail: 'Camide okunan ezandan daha geçtir' },
     },
     hijri: 'Hicri tarih',
@@ -55,8 +58,8 @@ export const alerts = {
   },
   quiet: {
     title: 'Sessiz',
-    summary: 'Cami ve uçak için',
-    explanation: 'Uyarılar bu süre boyunca sessiz gelir. Süre dolunca ses kendiliğinden açılır.',
+    summary: 'Camide ve uçakta sesi kapatın',
+    explanation: 'Uyarılar seçtiğiniz süre boyunca sessiz gelir. Sonra ses kendiliğinden açılır.',
     hours: { 1: '1 saat', 3: '3 saat', 8: '8 saat' },
     until: 'Uyarılar sessiz. Bitiş: {{time}}',
     end: 'Sesi şimdi aç',
@@ -101,7 +104,7 @@ export const alerts = {
     readyUntil: '{{city}} · {{date}} gününe kadar',
     checking: 'Uyarılar kuruluyor',
     allOff: 'Uyarılar kapalı',
-    allOffDetail: 'Vakit ayarlarından istediğiniz vakti açın',
+    allOffDetail: 'Uyarı istediğiniz vakitleri açın',
     permission: 'Bildirim izni',
     exact: 'Alarm izni',
     sound: 'Bildirim sesi',

@@ -3,7 +3,7 @@ export const assistant = {
     title: 'Aklınıza takılanı sorun',
     message: 'Hac, umre, namaz, dua ve yolculuk hakkında.',
   },
-  notice: 'Yapay zekâ yanılabilir. Dinî hükümleri kafile hocanıza da danışın.',
+  notice: 'Yapay zekâ yanılabilir. Dinî hükümleri din görevlinize de danışın.',
   suggested: 'Şunları sorabilirsiniz',
   suggestions: {
     umrah: 'Umre nasıl yapılır?',

@@ -3,7 +3,8 @@ export const contact = {
   whatsapp: 'WhatsApp',
   phone: 'Ara',
   email: 'E-posta',
-  dutyPhone: 'Suudi Arabistan nöbetçi hattı',
+  dutyPhone: 'Suudi Arabistan yetkilisi',
+  callOperator: 'Acenteyi ara',
   emergencyTitle: 'Suudi Arabistan acil numaraları',
   helpTitle: 'Danışma hatları',
   numbers: {

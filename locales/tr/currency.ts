@@ -4,8 +4,8 @@ export const currency = {
   faults: {
     unreadable: 'Tutar anlaşılamadı. 1250,50 gibi, yalnızca rakamla yazın.',
     notPositive: 'Tutar sıfırdan büyük olmalı.',
-    tooPrecise: 'En çok iki ondalık basamak yazın.',
-    tooLarge: 'Tutar en çok 1.000.000 olabilir.',
+    tooPrecise: 'Virgülden sonra en fazla iki rakam yazın.',
+    tooLarge: 'Tutar en fazla 1.000.000 olabilir.',
   },
   from: 'Hangi paradan',
   to: 'Hangi paraya',

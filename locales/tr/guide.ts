@@ -22,7 +22,7 @@ export const guide = {
   startOver: {
     umrah: {
       label: 'Yeni umreye başla',
-      title: 'Yeni bir umre mi?',
+      title: 'Yeni umreye başlansın mı?',
       message:
         'Bu umrenin işaretleri ve sayaçları temizlenir. Notlarınız ve hac adımlarınız olduğu gibi kalır.',
       confirmLabel: 'Temizle ve başla',
@@ -43,7 +43,7 @@ export const guide = {
     advised: { name: 'Tavsiye', meaning: 'Yapılması güzeldir; şart değildir.' },
     optional: { name: 'İsteğe bağlı', meaning: 'Dilerseniz yaparsınız.' },
     conditional: { name: 'Duruma bağlı', meaning: 'Herkese gerekmez.' },
-    travel: { name: 'Yolculuk', meaning: 'İbadetin adımlarından değil, bir yol tavsiyesidir.' },
+    travel: { name: 'Yolculuk', meaning: 'Yolculuk tavsiyesidir; ibadetin parçası değildir.' },
   },
   step: {
     position: 'Adım {{number}} / {{total}}',

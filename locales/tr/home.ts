@@ -10,7 +10,7 @@ export const home = {
   welcome: {
     title: 'Hoş geldiniz',
     host: 'Refik, {{operator}} misafirleri için hazırlandı.',
-    why: 'Namaz vakitlerini ve kıbleyi bulunduğunuz yere göre hesaplamak için konumunuz gerekir. Hesap telefonunuzda yapılır.',
+    why: 'Namaz vakitlerini ve kıbleyi bulunduğunuz yere göre hesaplamak için konumunuz gerekir. Hesaplama telefonunuzda yapılır.',
   },
   next: 'Sıradaki vakit',
   nextTomorrow: 'Sıradaki vakit, yarın',

@@ -11,7 +11,7 @@ export const hotel = {
   itIsHere: 'Otelim burada',
   empty: {
     title: 'Otelinizi kaydedin',
-    message: 'İnternet olmasa da tek dokunuşla yönünü bulun.',
+    message: 'Bir kez kaydedin; internet olmasa da dönüş yolunu tek dokunuşla bulun.',
   },
   sources: {
     here: { title: 'Şu an oteldeyim', hint: 'İnternet gerekmez' },
@@ -57,7 +57,7 @@ export const hotel = {
     medina: 'Medine',
     noMap: {
       title: 'Harita şu an açılamıyor',
-      message: 'İnternete bağlanın. Oteldeyseniz geri dönüp "Şu an oteldeyim" seçeneğini kullanın.',
+      message: 'İnternete bağlanın. Oteldeyseniz geri dönüp “Şu an oteldeyim” seçeneğini kullanın.',
     },
   },
   search: {
@@ -100,8 +100,8 @@ export const hotel = {
     openMaps: 'Harita uygulamasında aç',
     noSensor: 'Ok dönmez. Telefonun üstünü kuzeye çevirirseniz oteli gösterir.',
     notes: {
-      plain: 'Ok dosdoğru oteli gösterir; siz sokakları izleyin.',
-      offline: 'İnternet yok. Ok dosdoğru oteli gösterir; siz sokakları izleyin.',
+      plain: 'Ok otelin yönünü gösterir; o yöne giden sokakları izleyin.',
+      offline: 'Bağlantı yok. Ok otelin yönünü gösterir; o yöne giden sokakları izleyin.',
       loading: 'Yürüyüş yolu aranıyor…',
     },
     sides: {
@@ -121,7 +121,10 @@ export const hotel = {
       northWest: 'Kuzeybatı',
     },
   },
-  arrived: { title: 'Otelinize vardınız', message: 'Kaydettiğiniz yer hemen yanınızda.' },
+  arrived: {
+    title: 'Otelinize vardınız',
+    message: 'Uzaklaştığınızda dönüş yolunuz burada görünür.',
+  },
   driver: {
     title: 'Şoföre göster',
     hint: 'Taksici veya görevli için Arapça kart',

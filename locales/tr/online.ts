@@ -25,7 +25,7 @@ export const online = {
       message: 'Yönü izleyin veya harita uygulamasını açın.',
     },
     badInput: {
-      title: 'Bu haliyle gönderilemedi',
+      title: 'Bu hâliyle gönderilemedi',
       message: 'Kısaltıp tekrar deneyin.',
     },
   },
@@ -34,7 +34,7 @@ export const online = {
   consent: {
     title: 'Göndermeden önce',
     message:
-      'Asistana sorularınız ve çeviri için ses kayıtlarınız, yanıtlanmak üzere acentenizin yapay zekâ sağlayıcısına gönderilir. Adınız, numaranız veya konumunuz eklenmez. Bunu yalnızca bir kez soruyoruz.',
+      'Asistana yazdıklarınız ve çeviri için söyledikleriniz acentenizin yapay zekâ sağlayıcısına gönderilir. Adınız, numaranız veya konumunuz eklenmez. Bunu yalnızca bir kez soruyoruz.',
     agree: 'Kabul ediyorum',
   },
 };

@@ -16,7 +16,7 @@ export const qibla = {
   distance: "Kâbe'ye",
   sunTime: 'Kıble saati',
   noSunTime: 'Yok',
-  sunHint: 'Kıble saatinde güneşe dönen, kıbleye döner.',
+  sunHint: 'Kıble saatinde güneş tam kıble yönündedir.',
   noSunHint: 'Bugün burada güneş kıble yönünden geçmiyor.',
   unreliable: 'Pusula şu an güvenilir değil',
   faults: {

@@ -23,7 +23,7 @@ export const translate = {
   empty: 'Siz konuşun, Refik çevirsin',
   hold: 'Basılı tutup konuşun',
   start: 'Sohbeti başlat',
-  end: 'Kapat',
+  end: 'Bitir',
   endTurn: 'Çevir',
   phases: {
     opening: 'Mikrofon açılıyor',
@@ -49,7 +49,7 @@ export const translate = {
   },
   phrases: {
     title: 'Hazır cümleler',
-    summary: 'İnternetsiz de gösterilir',
+    summary: 'İnternet gerekmez',
     topics: {
       lost: 'Kaybolunca',
       pharmacy: 'Eczane ve sağlık',

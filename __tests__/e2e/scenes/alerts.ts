@@ -19,7 +19,7 @@ scene('settings-sounds', SETTINGS, async ({ app, t }) => {
 
 scene('settings-calculation', { ...SETTINGS, system: 'ios' }, async ({ app, t }) => {
   await app.tap(rowOf(t('alerts.settings.asr')));
-  await app.tap(/Han[ae]f/, 'radio');
+  await app.tap(/sânî|thani/, 'radio');
   await app.tap(t('countdown.title'), 'switch');
 });
 
