@@ -1,6 +1,6 @@
-import type { Language } from './languages';
+import type { Words } from './languages';
 
-type CurrencyNames = Record<Language, string> & {
+type CurrencyNames = Words & {
   /** Other words by which it is searched for. */
   also?: string;
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AlertFactsCard } from '../components/alerts/AlertFactsCard';
+import { AlertFaultBanner } from '../components/alerts/AlertFaultBanner';
 import { AlertSummaryRow } from '../components/alerts/AlertSummaryRow';
-import { FaultBanner } from '../components/alerts/FaultBanner';
 import { QuietBanner } from '../components/alerts/QuietBanner';
 import { SilenceHintBanner } from '../components/alerts/SilenceHintBanner';
 import { TestAlertButton } from '../components/alerts/TestAlertButton';
@@ -22,7 +22,7 @@ export function AlertStatusScreen() {
         </Card>
       )}
       {faults.map((fault) => (
-        <FaultBanner key={fault} fault={fault} />
+        <AlertFaultBanner key={fault} fault={fault} />
       ))}
       <PlaceBanner tone="fault" />
       <QuietBanner />

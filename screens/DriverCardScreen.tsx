@@ -10,6 +10,7 @@ import { useHotel } from '../hooks/hotel/useHotel';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useServices } from '../hooks/useServices';
 import { useLargeText } from '../hooks/useTheme';
+import { formatCoordinates } from '../utils/geo/formatCoordinates';
 
 const PLEASE_TAKE_ME = 'من فضلك، أوصلني إلى هذا الفندق';
 
@@ -41,7 +42,7 @@ export function DriverCardScreen() {
         {!!hotel.phone && <DriverLine kind="phone" value={hotel.phone} />}
         <DriverLine kind="duty" value={operator.dutyPhone ?? operator.phone} />
         {!!hotel.nearestGate && <DriverLine kind="gate" value={hotel.nearestGate} />}
-        <DriverLine kind="position" value={`${hotel.lat.toFixed(5)}, ${hotel.lon.toFixed(5)}`} />
+        <DriverLine kind="position" value={formatCoordinates(hotel)} />
       </RowGroup>
     </Screen>
   );

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { NeighbourSteps } from '../components/guide/NeighbourSteps';
 import { StepActions } from '../components/guide/StepActions';
 import { StepBody } from '../components/guide/StepBody';
+import { SaveToNotesButton } from '../components/notes/SaveToNotesButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
-import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { RITES } from '../constants/rites';
 import { useRiteSteps } from '../hooks/guide/useGuide';
 import { useTurnToStep } from '../hooks/guide/useTurnToStep';
-import { useAddNote } from '../hooks/notes/useAddNote';
 import { stepNote } from '../utils/guide/stepNote';
 import { type StepAddress, stepKey } from '../utils/guide/steps';
 
@@ -18,7 +17,6 @@ type GuideStepScreenProps = StaticScreenProps<StepAddress>;
 
 export function GuideStepScreen({ route: { params } }: GuideStepScreenProps) {
   const { t } = useTranslation();
-  const addNote = useAddNote();
   const turnTo = useTurnToStep();
   const steps = useRiteSteps(RITES.find((rite) => rite === params.rite) ?? 'umrah');
   const step = steps.find(({ key }) => key === stepKey(params));
@@ -37,13 +35,7 @@ export function GuideStepScreen({ route: { params } }: GuideStepScreenProps) {
     <Screen
       key={step.key}
       title={step.title}
-      action={
-        <IconButton
-          icon="notebook-plus-outline"
-          label={t('notes.saveTo')}
-          onPress={() => void addNote(stepNote(step, t))}
-        />
-      }
+      action={<SaveToNotesButton {...stepNote(step, t)} />}
       footer={<StepActions steps={steps} step={step} />}
     >
       <StepBody steps={steps} step={step} />

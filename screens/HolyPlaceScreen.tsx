@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { PlaceCover } from '../components/holyPlaces/PlaceCover';
 import { PlaceLocation } from '../components/holyPlaces/PlaceLocation';
 import { PlaceSection } from '../components/holyPlaces/PlaceSection';
+import { SaveToNotesButton } from '../components/notes/SaveToNotesButton';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
-import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { useMarkViewed } from '../hooks/holyPlaces/useHolyPlacesBookmark';
-import { useAddNote } from '../hooks/notes/useAddNote';
+import { useMarkViewed } from '../hooks/holyPlaces/useMarkViewed';
 import { useLanguage } from '../hooks/useLanguage';
-import { useOpenLink } from '../hooks/useOpenLink';
-import { useServices } from '../hooks/useServices';
-import { directionsLink } from '../utils/geo/directionsLink';
+import { useOpenDirections } from '../hooks/useOpenLink';
 import { findHolyPlace } from '../utils/holyPlaces/catalogue';
 
 const SECTIONS = [
@@ -26,10 +23,8 @@ type HolyPlaceScreenProps = StaticScreenProps<{ id: string }>;
 
 export function HolyPlaceScreen({ route }: HolyPlaceScreenProps) {
   const { t } = useTranslation();
-  const { device } = useServices();
   const language = useLanguage();
-  const addNote = useAddNote();
-  const openLink = useOpenLink();
+  const openDirections = useOpenDirections();
   const place = findHolyPlace(route.params.id);
   useMarkViewed(place?.id);
   if (!place) return <MissingPlace />;
@@ -41,25 +36,16 @@ export function HolyPlaceScreen({ route }: HolyPlaceScreenProps) {
     text: place[field][language],
   }));
   const body = sections.map(({ title, text }) => `${title}\n${text}`).join('\n\n');
-  const goal = place.entrance ?? place.pin;
 
   return (
     <Screen
       title={name}
-      action={
-        <IconButton
-          icon="notebook-plus-outline"
-          label={t('notes.saveTo')}
-          onPress={() => void addNote({ title: name, body })}
-        />
-      }
+      action={<SaveToNotesButton title={name} body={body} />}
       footer={
         <Button
           icon="directions"
           label={t('places.directions')}
-          onPress={() =>
-            void openLink(directionsLink(goal, device.system), `${goal.lat}, ${goal.lon}`)
-          }
+          onPress={() => openDirections(place.entrance ?? place.pin)}
         />
       }
     >

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { MapCard } from '../components/map/MapCard';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
@@ -12,8 +11,8 @@ import { Text } from '../components/ui/Text';
 import { KAABA, PROPHETS_MOSQUE } from '../constants/holySites';
 import { useChooseHotelSpot } from '../hooks/hotel/useChooseHotelSpot';
 import { useLastPosition } from '../hooks/place/useLastPosition';
+import { useLocationAllowed } from '../hooks/place/useLocationAllowed';
 import { useMapAvailable } from '../hooks/place/useMapAvailable';
-import { useStores } from '../hooks/useStores';
 import type { Coordinates } from '../utils/geo/coordinates';
 import { spotIn } from '../utils/hotel/spot';
 
@@ -23,7 +22,7 @@ export function HotelPinScreen({ route }: HotelPinScreenProps) {
   const { t } = useTranslation();
   const hasMap = useMapAvailable();
   const lastPosition = useLastPosition();
-  const locationAllowed = useStore(useStores().place, (place) => place.permission === 'granted');
+  const locationAllowed = useLocationAllowed();
   const choose = useChooseHotelSpot();
   const [pin, setPin] = useState<Coordinates | undefined>(() => spotIn(route.params));
   const [view, setView] = useState({ centre: pin ?? lastPosition, jumps: 0 });

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FaultBanner } from '../components/translate/FaultBanner';
+import { InterpreterFaultBanner } from '../components/translate/InterpreterFaultBanner';
 import { SpokenText } from '../components/translate/SpokenText';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
@@ -9,8 +9,7 @@ import { Divider } from '../components/ui/Divider';
 import { Screen } from '../components/ui/Screen';
 import { useInterpreterScreen } from '../hooks/translate/useInterpreterScreen';
 import { useReadAloud } from '../hooks/translate/useReadAloud';
-import { useLiveValue } from '../hooks/useLiveValue';
-import { useServices } from '../hooks/useServices';
+import { useOnline } from '../hooks/useOnline';
 import { useLargeText } from '../hooks/useTheme';
 import type { Utterance } from '../utils/translate/translation';
 
@@ -24,7 +23,7 @@ type LargeTranslationScreenProps = StaticScreenProps<Utterance>;
 export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
   const { srcLang, tgtLang, srcText, tgtText } = route.params;
   const { t } = useTranslation();
-  const online = useLiveValue(useServices().network.online);
+  const online = useOnline();
   const readAloud = useReadAloud(route.params);
   const zoom = useLargeText() || tgtText.length > SENTENCE_LENGTH ? CROWDED_ZOOM : 1;
   useInterpreterScreen();
@@ -34,7 +33,7 @@ export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
       title={t(`translate.languages.${tgtLang}`)}
       footer={online && <Button {...readAloud} />}
     >
-      <FaultBanner />
+      <InterpreterFaultBanner />
       <Card style={styles.card}>
         <View style={styles.translation}>
           <SpokenText language={tgtLang} variant="countdown" align="center" zoom={zoom}>

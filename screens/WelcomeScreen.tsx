@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '../components/app/Wordmark';
@@ -8,6 +7,7 @@ import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { SPACE } from '../constants/layout';
+import { useLocating } from '../hooks/place/useLocating';
 import { useServices } from '../hooks/useServices';
 import { useStores } from '../hooks/useStores';
 
@@ -16,12 +16,10 @@ export function WelcomeScreen() {
   const navigation = useNavigation();
   const { operator } = useServices();
   const { place } = useStores();
-  const [locating, setLocating] = useState(false);
+  const { locating, locate, label } = useLocating();
 
-  async function locate() {
-    setLocating(true);
-    const outcome = await place.followPhone();
-    setLocating(false);
+  async function locateOrSearch() {
+    const outcome = await locate();
     if (outcome !== 'found' && !place.getState().place) {
       navigation.navigate('CitySearch', { after: outcome });
     }
@@ -39,9 +37,9 @@ export function WelcomeScreen() {
         <>
           <Button
             icon="crosshairs-gps"
-            label={t(locating ? 'location.locating' : 'location.use')}
+            label={label}
             busy={locating}
-            onPress={() => void locate()}
+            onPress={() => void locateOrSearch()}
           />
           <Button
             kind="outline"

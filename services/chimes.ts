@@ -1,7 +1,7 @@
 import { alertFileOf } from '../utils/media/madeMedia';
-import type { Asset, Media, Sound } from '../utils/media/media';
+import type { Asset, Media, BundledSound } from '../utils/media/media';
 
-function chime(id: string, name: Sound['name'], recording: unknown): Sound {
+function chime(id: string, name: BundledSound['name'], recording: unknown): BundledSound {
   return { id, name, alertFile: alertFileOf(id), recording: recording as Asset };
 }
 

@@ -7,8 +7,8 @@ import type { StoreDeps } from './storeDeps';
 /** A code that was made after this release has no label. */
 type Access = { code: string | null; label: string | null };
 
-/** `unverified` is a code that the phone does not know, and that the server was not reached about. */
-export type Refusal = 'wrongLength' | 'wrong' | 'ended' | 'unverified';
+/** `unverified` is a code that the phone does not know, when the server cannot be asked. */
+export type CodeRefusal = 'wrongLength' | 'wrong' | 'ended' | 'unverified';
 
 const SAVED_ACCESS = storedSetting<Access>('access', { code: null, label: null });
 
@@ -16,7 +16,7 @@ const SAVED_ACCESS = storedSetting<Access>('access', { code: null, label: null }
 export async function openAccessStore({ services, database }: StoreDeps) {
   const { save, ...store } = await openSavedStore(database, SAVED_ACCESS);
 
-  async function refusalOf(code: string, known: boolean): Promise<Refusal | null> {
+  async function refusalOf(code: string, known: boolean): Promise<CodeRefusal | null> {
     const current = store.getState().code;
     if (code.length !== CODE_LENGTH) return 'wrongLength';
     if (code === current || (known && current === null)) return null;
@@ -29,7 +29,7 @@ export async function openAccessStore({ services, database }: StoreDeps) {
   }
 
   /** Keeps the code and resolves to null, or resolves to why not. It rejects if the write fails. */
-  async function enter(code: string): Promise<Refusal | null> {
+  async function enter(code: string): Promise<CodeRefusal | null> {
     const known = recognise(code, services.operator.guestCodes);
     const refusal = await refusalOf(code, known !== undefined);
     if (!refusal) await save({ code, label: known?.label ?? null });

@@ -2,6 +2,7 @@ import type { Language } from '../constants/languages';
 import type { Light } from '../constants/palettes';
 import { storedSetting } from '../database/settings';
 import type { Device } from '../services/device';
+import type { Stop } from '../services/liveValue';
 import { openSavedStore, type SavedStore } from './savedStore';
 import type { StoreDeps } from './storeDeps';
 
@@ -19,4 +20,10 @@ export function openPreferencesStore({ services, database }: StoreDeps): Promise
     database,
     storedSetting<Preferences>('preferences', { language, light: 'auto' }),
   );
+}
+
+export function onLanguageChange(preferences: PreferencesStore, listener: () => void): Stop {
+  return preferences.subscribe(({ language }, before) => {
+    if (language !== before.language) listener();
+  });
 }

@@ -1,5 +1,5 @@
 import { useAlertStatus } from '../../hooks/alerts/useAlertStatus';
-import { FaultBanner } from './FaultBanner';
+import { AlertFaultBanner } from './AlertFaultBanner';
 import { InvitationCard } from './InvitationCard';
 import { QuietBanner } from './QuietBanner';
 
@@ -10,5 +10,5 @@ export function AlertsBanner() {
 
   if (!fault) return <QuietBanner />;
   const canAsk = fault === 'permission' && report?.permission !== 'blocked';
-  return canAsk ? <InvitationCard /> : <FaultBanner fault={fault} />;
+  return canAsk ? <InvitationCard /> : <AlertFaultBanner fault={fault} />;
 }

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useAddNote } from '../../hooks/notes/useAddNote';
-import { useToast } from '../../hooks/useOverlays';
-import { useServices } from '../../hooks/useServices';
+import { useCopy } from '../../hooks/useCopy';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -12,14 +11,12 @@ type AnswerActionsProps = { question: string; answer: string };
 
 export function AnswerActions({ question, answer }: AnswerActionsProps) {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const copy = useCopy();
   const addNote = useAddNote();
-  const toast = useToast();
 
-  const copy = () => void links.copy(answer).then(() => toast(t('common.copied')));
   const save = () => void addNote({ title: question, body: answer });
   const actions = [
-    { label: t('common.copy'), icon: 'content-copy', onPress: copy },
+    { label: t('common.copy'), icon: 'content-copy', onPress: () => void copy(answer) },
     { label: t('notes.saveTo'), icon: 'notebook-plus-outline', onPress: save },
   ] as const;
 

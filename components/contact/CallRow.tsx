@@ -1,13 +1,12 @@
 import type { Ink } from '../../constants/palettes';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { dialLink } from '../../utils/contact/contactLinks';
+import { useCall } from '../../hooks/useOpenLink';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
 type CallRowProps = { name: string; number: string; icon: IconName; ink?: Ink };
 
 export function CallRow({ name, number, icon, ink = 'primary' }: CallRowProps) {
-  const openLink = useOpenLink();
+  const call = useCall();
   return (
     <Row
       icon={icon}
@@ -15,7 +14,7 @@ export function CallRow({ name, number, icon, ink = 'primary' }: CallRowProps) {
       title={name}
       subtitle={number}
       trailing={<Icon name="phone" ink={ink} />}
-      onPress={() => void openLink(dialLink(number), number)}
+      onPress={() => call(number)}
     />
   );
 }

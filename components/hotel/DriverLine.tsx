@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useCall } from '../../hooks/useOpenLink';
 import { useLargeText } from '../../hooks/useTheme';
-import { dialLink } from '../../utils/contact/contactLinks';
 import { ArabicText } from '../ui/ArabicText';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -20,7 +19,7 @@ type DriverLineProps = { kind: keyof typeof ARABIC_LABELS; value: string };
 /** One fact, labelled for the driver in Arabic and for the pilgrim in their own language. */
 export function DriverLine({ kind, value }: DriverLineProps) {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
+  const call = useCall();
   const stacked = useLargeText();
   const label = t(`hotel.driver.labels.${kind}`);
   const content = (
@@ -46,7 +45,7 @@ export function DriverLine({ kind, value }: DriverLineProps) {
 
   if (kind !== 'phone' && kind !== 'duty') return <View>{content}</View>;
   return (
-    <Touchable label={`${label}, ${value}`} onPress={() => void openLink(dialLink(value), value)}>
+    <Touchable label={`${label}, ${value}`} onPress={() => call(value)}>
       {content}
     </Touchable>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { dialLink } from '../../utils/contact/contactLinks';
+import { useCall } from '../../hooks/useOpenLink';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -10,17 +9,12 @@ type HotelContactProps = { hotel: Hotel };
 
 export function HotelContact({ hotel: { addressText, phone } }: HotelContactProps) {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
+  const call = useCall();
   return (
     <RowGroup>
       <DriverCardRow />
       {!!phone && (
-        <Row
-          icon="phone"
-          title={t('hotel.call')}
-          subtitle={phone}
-          onPress={() => void openLink(dialLink(phone), phone)}
-        />
+        <Row icon="phone" title={t('hotel.call')} subtitle={phone} onPress={() => call(phone)} />
       )}
       {!!addressText && <Row icon="map-marker" title={t('hotel.address')} subtitle={addressText} />}
     </RowGroup>

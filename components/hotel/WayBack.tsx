@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWalkingRoute } from '../../hooks/hotel/useWalkingRoute';
 import { useLivePosition } from '../../hooks/place/useLivePosition';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { useServices } from '../../hooks/useServices';
-import { directionsLink } from '../../utils/geo/directionsLink';
+import { useOpenDirections } from '../../hooks/useOpenLink';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { hasArrived } from '../../utils/hotel/wayBack';
 import { Row } from '../ui/Row';
@@ -19,8 +17,7 @@ type WayBackProps = { hotel: Hotel };
 
 export function WayBack({ hotel }: WayBackProps) {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const openLink = useOpenLink();
+  const openDirections = useOpenDirections();
   const position = useLivePosition();
   const { fix } = position;
   const walking = useWalkingRoute(fix, hotel);
@@ -37,7 +34,7 @@ export function WayBack({ hotel }: WayBackProps) {
         <Row
           icon="directions"
           title={t('hotel.way.openMaps')}
-          onPress={() => void openLink(directionsLink(hotel, device.system))}
+          onPress={() => openDirections(hotel)}
         />
         {walking.route && (
           <Text variant="secondary" ink="secondary" align="center">

@@ -1,12 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { METHODS, type PrayerSettings } from '../../utils/prayer/settings';
+import { ASR_SCHOOLS, METHODS, type PrayerSettings } from '../../utils/prayer/settings';
 import { PickerRow } from '../ui/PickerRow';
 import { RowGroup } from '../ui/RowGroup';
 import { HijriCorrectionRow } from './HijriCorrectionRow';
 import { TimesPreview } from './TimesPreview';
-
-const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
 
 type CalculationCardProps = {
   settings: PrayerSettings;

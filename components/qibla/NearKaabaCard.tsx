@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { LivePosition } from '../../hooks/place/useLivePosition';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useServices } from '../../hooks/useServices';
+import { useSettingsAction } from '../../hooks/useSettingsAction';
 import { formatDistance } from '../../utils/geo/formatDistance';
 import type { Qibla } from '../../utils/qibla/qibla';
 import { Button } from '../ui/Button';
@@ -36,20 +36,14 @@ export function NearKaabaCard({ qibla, location }: NearKaabaCardProps) {
 
 function LocationAdvice({ allowed, allow, fix }: LivePosition) {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const openSettings = useSettingsAction();
   const whenAllowed = fix ? 'rough' : 'searching';
 
   return (
     <>
       <Text align="center">{t(`qibla.vague.${allowed ? whenAllowed : 'refused'}`)}</Text>
       {!allowed && <Button icon="crosshairs-gps" {...allow} />}
-      {fix && (
-        <Button
-          kind="outline"
-          label={t('common.openSettings')}
-          onPress={() => void links.openAppSettings()}
-        />
-      )}
+      {fix && <Button kind="outline" {...openSettings} />}
     </>
   );
 }

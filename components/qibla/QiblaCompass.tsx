@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompass } from '../../hooks/qibla/useCompass';
-import { useSpokenTurn, useTurn } from '../../hooks/qibla/useTurn';
+import { useSpokenTurn } from '../../hooks/qibla/useSpokenTurn';
+import { useTurn } from '../../hooks/qibla/useTurn';
 import { useServices } from '../../hooks/useServices';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { formatBearing } from '../../utils/geo/formatBearing';

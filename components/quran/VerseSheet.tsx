@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAddNote } from '../../hooks/notes/useAddNote';
-import { useLiveValue } from '../../hooks/useLiveValue';
+import { useOnline } from '../../hooks/useOnline';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { openingTrack } from '../../utils/quran/tracks';
@@ -13,9 +13,9 @@ type VerseSheetProps = { surah: number; verse: ReaderVerse; onClose: () => void 
 
 export function VerseSheet({ surah, verse, onClose }: VerseSheetProps) {
   const { t } = useTranslation();
-  const { links, network } = useServices();
+  const { links } = useServices();
   const { recitation } = useStores();
-  const online = useLiveValue(network.online);
+  const online = useOnline();
   const addNote = useAddNote();
   const place = { surah, verse: verse.number };
   const title = verseLabel(place, t);

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SPACE } from '../../constants/layout';
 import { useTalk } from '../../hooks/translate/useTalk';
-import { useLiveValue } from '../../hooks/useLiveValue';
-import { useServices } from '../../hooks/useServices';
+import { useOnline } from '../../hooks/useOnline';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { HoldButton } from './HoldButton';
@@ -13,7 +12,7 @@ import { TalkStatus } from './TalkStatus';
 export function TalkControls() {
   const { t } = useTranslation();
   const { interpreter, translateSettings } = useStores();
-  const online = useLiveValue(useServices().network.online);
+  const online = useOnline();
   const mode = useStore(translateSettings, (settings) => settings.mode);
   const phase = useStore(interpreter, (state) => state.phase);
   const { conversing, hold, release, converse } = useTalk();

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SPACE } from '../../constants/layout';
-import { useLiveValue } from '../../hooks/useLiveValue';
-import { useServices } from '../../hooks/useServices';
+import { useOnline } from '../../hooks/useOnline';
 import { useStores } from '../../hooks/useStores';
 import { useLargeText } from '../../hooks/useTheme';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
-import { FaultBanner } from './FaultBanner';
+import { InterpreterFaultBanner } from './InterpreterFaultBanner';
 import { LanguageBar } from './LanguageBar';
 import { ModeSwitch } from './ModeSwitch';
 
@@ -18,7 +17,7 @@ import { ModeSwitch } from './ModeSwitch';
 export function TranscriptHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const online = useLiveValue(useServices().network.online);
+  const online = useOnline();
   const { interpreter, transcript } = useStores();
   const conversing = useStore(interpreter, ({ task }) => task === 'conversation');
   const unsaved = useStore(transcript, (state) => state.unsaved);
@@ -26,7 +25,11 @@ export function TranscriptHeader() {
 
   return (
     <View style={styles.header}>
-      {online ? <FaultBanner /> : <Banner icon="wifi-off" message={t('translate.offline')} />}
+      {online ? (
+        <InterpreterFaultBanner />
+      ) : (
+        <Banner icon="wifi-off" message={t('translate.offline')} />
+      )}
       {unsaved && (
         <Banner tone="fault" icon="content-save-alert" message={t('common.saveFailed')} />
       )}

@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useAddNote } from '../../hooks/notes/useAddNote';
 import { useReadAloud } from '../../hooks/translate/useReadAloud';
 import type { Translation } from '../../utils/translate/translation';
+import { SaveToNotesButton } from '../notes/SaveToNotesButton';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -19,7 +19,6 @@ export const TranslationCard = memo(function TranslationCard({
   const { srcLang, tgtLang, srcText, tgtText } = translation;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const addNote = useAddNote();
   const readAloud = useReadAloud(translation);
   const title = `${t(`translate.languages.${srcLang}`)} › ${t(`translate.languages.${tgtLang}`)}`;
 
@@ -41,11 +40,7 @@ export const TranslationCard = memo(function TranslationCard({
           label={t('translate.showLarge')}
           onPress={() => navigation.navigate('LargeTranslation', translation)}
         />
-        <IconButton
-          icon="notebook-plus-outline"
-          label={t('notes.saveTo')}
-          onPress={() => void addNote({ title, body: `${srcText}\n\n${tgtText}` })}
-        />
+        <SaveToNotesButton title={title} body={`${srcText}\n\n${tgtText}`} />
       </View>
     </Card>
   );

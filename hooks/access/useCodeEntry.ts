@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Refusal } from '../../stores/accessStore';
+import type { CodeRefusal } from '../../stores/accessStore';
 import { codeDigits, formatCode } from '../../utils/access/guestCode';
 import { useToast } from '../useOverlays';
 import { useStores } from '../useStores';
@@ -17,7 +17,7 @@ export function useCodeEntry({ invited, onAccepted }: CodeEntryOptions) {
   const toast = useToast();
   const [digits, setDigits] = useState(() => codeDigits(invited ?? ''));
   const [checking, setChecking] = useState(invited !== undefined);
-  const [problem, setProblem] = useState<Refusal | 'notSaved' | null>(null);
+  const [problem, setProblem] = useState<CodeRefusal | 'notSaved' | null>(null);
 
   function finish(outcome: typeof problem) {
     setChecking(false);

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { findHolyPlace } from '../../utils/holyPlaces/catalogue';
@@ -12,12 +11,4 @@ export function useHolyPlacesBookmark(): string {
   const { lastViewedId } = useStore(useStores().holyPlaces);
   const place = lastViewedId === null ? undefined : findHolyPlace(lastViewedId);
   return place ? t('places.lastViewed', { name: place.name[language] }) : t('places.begin');
-}
-
-export function useMarkViewed(placeId: string | undefined): void {
-  const { holyPlaces } = useStores();
-  useEffect(() => {
-    // The pilgrim asked for no save, so a full disk is no reason to interrupt their reading.
-    if (placeId) holyPlaces.save({ lastViewedId: placeId }).catch(() => undefined);
-  }, [holyPlaces, placeId]);
 }

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PlacesReply } from '../../api/contract';
 import type { Reply } from '../../services/backend';
+import { createLatestCall } from '../../utils/async/latestCall';
 import { useLanguage } from '../useLanguage';
 import { useStores } from '../useStores';
 
@@ -11,16 +12,14 @@ export function usePlaceSearch() {
   const { guestBackend } = useStores();
   const lang = useLanguage();
   const [outcome, setOutcome] = useState<Outcome>(null);
-  const request = useRef<AbortController>(null);
+  const [call] = useState(createLatestCall);
 
-  useEffect(() => () => request.current?.abort(), []);
+  useEffect(() => call.abort, [call]);
 
   async function search(typed: string): Promise<void> {
     const q = typed.trim();
     if (!q) return;
-    request.current?.abort();
-    request.current = new AbortController();
-    const { signal } = request.current;
+    const signal = call.start();
     setOutcome('searching');
     const reply = await guestBackend.places({ q, lang }, signal);
     if (!signal.aborted) setOutcome(reply);

@@ -3,15 +3,15 @@ import { useStore } from 'zustand';
 import { createRouteStore } from '../../stores/hotel/routeStore';
 import type { Coordinates, Fix } from '../../utils/geo/coordinates';
 import { hasArrived, isFar } from '../../utils/hotel/wayBack';
-import { useLiveValue } from '../useLiveValue';
+import { useOnline } from '../useOnline';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 
-/** There is no route offline, at the door or from another city. The hotel is read once. */
+/** There is no route offline, at the door or from another city. A change of `hotel` is ignored. */
 export function useWalkingRoute(fix: Fix | null, hotel: Coordinates) {
-  const { clock, network } = useServices();
+  const { clock } = useServices();
   const { guestBackend } = useStores();
-  const online = useLiveValue(network.online);
+  const online = useOnline();
   const [store] = useState(() => createRouteStore(guestBackend, clock, hotel));
   const { route, failure, loading } = useStore(store);
   const isWanted = online && fix !== null && !isFar(fix, hotel) && !hasArrived(fix, hotel);

@@ -18,7 +18,7 @@ export function useConsent(): () => Promise<boolean> {
       confirmLabel: t('online.consent.agree'),
     });
     if (!agreed) return false;
-    // It holds at once, or a second tap during the write would ask again.
+    // Consent counts before it is saved, or a second tap during the write would ask again.
     consent.setState({ given: true });
     void write(consent.save({ given: true }));
     return true;

@@ -2,16 +2,15 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '../../constants/time';
 import { useInSight } from '../useInSight';
-import { useLiveValue } from '../useLiveValue';
 import { useNow } from '../useNow';
-import { useServices } from '../useServices';
+import { useOnline } from '../useOnline';
 import { useStores } from '../useStores';
 
 /** The rates, kept under an hour old for as long as the screen is in sight. */
 export function useRates() {
   const { rates } = useStores();
   const inSight = useInSight();
-  const online = useLiveValue(useServices().network.online);
+  const online = useOnline();
   const minute = useNow(MINUTE_MS);
 
   useEffect(() => {

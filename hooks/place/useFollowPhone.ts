@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../useOverlays';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
+import { useLocating } from './useLocating';
 
 /** "Use my location". It resolves to whether that worked, and tells the pilgrim why if not. */
 export function useFollowPhone() {
@@ -11,7 +11,7 @@ export function useFollowPhone() {
   const { place } = useStores();
   const confirm = useConfirm();
   const toast = useToast();
-  const [locating, setLocating] = useState(false);
+  const { locate, label } = useLocating();
 
   async function offerSettings() {
     const agreed = await confirm({
@@ -23,9 +23,7 @@ export function useFollowPhone() {
   }
 
   async function followPhone(): Promise<boolean> {
-    setLocating(true);
-    const outcome = await place.followPhone();
-    setLocating(false);
+    const outcome = await locate();
     if (outcome === 'found') return true;
 
     if (place.getState().permission === 'blocked') await offerSettings();
@@ -33,5 +31,5 @@ export function useFollowPhone() {
     return false;
   }
 
-  return { locating, followPhone, label: t(locating ? 'location.locating' : 'location.use') };
+  return { followPhone, label };
 }

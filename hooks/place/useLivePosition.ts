@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Fix } from '../../utils/geo/coordinates';
-import { useServices } from '../useServices';
+import { useSettingsAction } from '../useSettingsAction';
 import { useStores } from '../useStores';
 import { useLiveFix } from './useLiveFix';
 
@@ -18,7 +18,7 @@ export type LivePosition = {
 /** Follows the phone while the screen is in sight. Each opening of the screen asks for permission. */
 export function useLivePosition(): LivePosition {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const openSettings = useSettingsAction();
   const { place } = useStores();
   const permission = useStore(place, (state) => state.permission);
   const fix = useLiveFix();
@@ -32,7 +32,7 @@ export function useLivePosition(): LivePosition {
 
   const allow =
     permission === 'blocked'
-      ? { label: t('common.openSettings'), onPress: () => void links.openAppSettings() }
+      ? openSettings
       : { label: t('qibla.allowLocation'), onPress: () => void place.askPermission() };
   return { fix, allowed: permission === 'granted', allow };
 }

@@ -1,8 +1,8 @@
-import { useLiveValue } from '../useLiveValue';
+import { useOnline } from '../useOnline';
 import { useServices } from '../useServices';
 
-/** Offline a map is a blank grid, so it is left out then too. */
+/** A map needs a Maps key, and a connection: offline it is a blank grid. */
 export function useMapAvailable(): boolean {
-  const { map, network } = useServices();
-  return useLiveValue(network.online) && map.hasKey();
+  const { map } = useServices();
+  return useOnline() && map.hasKey();
 }

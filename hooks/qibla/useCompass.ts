@@ -5,9 +5,9 @@ import { type CompassStore, createCompassStore } from '../../stores/compassStore
 import type { CompassStatus } from '../../utils/compass/status';
 import { turnBetween } from '../../utils/geo/angles';
 import type { Coordinates } from '../../utils/geo/coordinates';
+import { useLocationAllowed } from '../place/useLocationAllowed';
 import { useInSight } from '../useInSight';
 import { useServices } from '../useServices';
-import { useStores } from '../useStores';
 
 /** Fills the frames between one sample and the next. */
 const GLIDE = { duration: 60, easing: Easing.linear };
@@ -27,7 +27,7 @@ export type Compass = {
 export function useCompass({ lat, lon }: Coordinates): Compass {
   const services = useServices();
   const inSight = useInSight();
-  const locationAllowed = useStore(useStores().place, (place) => place.permission === 'granted');
+  const locationAllowed = useLocationAllowed();
   const [store] = useState(() => createCompassStore(services));
   const heading = useSharedValue(0);
 

@@ -15,7 +15,7 @@ export function useOpenSurah(surah: number, asked?: number): void {
   useEffect(() => {
     const verse = asked && verseExists({ surah, verse: asked }) ? asked : reading.verseIn(surah);
     void write(reading.mark({ surah, verse }));
-    // The request is spent, so that asking for the same verse again goes back to it.
+    // The parameter is cleared, or a second link to the same verse would change nothing.
     if (asked !== undefined) navigation.setParams({ verse: undefined });
 
     // A recitation that was left paused somewhere else would hold on to the player.

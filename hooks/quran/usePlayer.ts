@@ -10,15 +10,14 @@ import {
   verseOf,
 } from '../../utils/quran/tracks';
 import { verseLabel } from '../../utils/quran/verseLabel';
-import { useLiveValue } from '../useLiveValue';
-import { useServices } from '../useServices';
+import { useOnline } from '../useOnline';
 import { useStores } from '../useStores';
 
 /** The player's words and buttons: for the recited verse, or else the open surah's last-read one. */
 export function usePlayer(openSurah?: number, onPlay?: () => void) {
   const { t } = useTranslation();
   const { reading, readerSettings, recitation } = useStores();
-  const online = useLiveValue(useServices().network.online);
+  const online = useOnline();
   const reciter = useStore(readerSettings, (settings) => settings.reciter);
   const { position } = useStore(reading);
   const state = useStore(recitation);
@@ -49,13 +48,14 @@ export function usePlayer(openSurah?: number, onPlay?: () => void) {
     return { label, onPress, disabled: !online || !target };
   }
 
-  const calm = state.status === 'loading' ? t('common.loading') : t(`quran.reciters.${reciter}`);
+  const usualDetail =
+    state.status === 'loading' ? t('common.loading') : t(`quran.reciters.${reciter}`);
   return {
     track,
     sounding,
     fault,
     title: title(),
-    detail: fault ? t(`quran.player.${fault}`) : calm,
+    detail: fault ? t(`quran.player.${fault}`) : usualDetail,
     toggle,
     previous: skipButton(t('quran.player.previous'), verseBefore(track)),
     next: skipButton(t('quran.player.next'), trackAfter(track)),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import type { Words } from '../../constants/languages';
 import { COUNTERS, PROGRAMMES, RULINGS } from '../../constants/rites';
-import type { Passage, StepEntry, Words } from '../../utils/guide/content';
+import type { Passage, StepEntry } from '../../utils/guide/content';
 import { id, text, words } from './fields';
 
 const count = z.int().positive();

@@ -3,6 +3,7 @@ import { onForeground } from '../../services/device';
 import { type Stop, stopAll } from '../../services/liveValue';
 import { cityName } from '../../utils/cities/city';
 import type { createOverlayStore } from '../overlayStore';
+import { onLanguageChange } from '../preferencesStore';
 import type { AlertsDeps, AlertsStore } from './alertsStore';
 
 type UpkeepDeps = AlertsDeps & {
@@ -10,7 +11,7 @@ type UpkeepDeps = AlertsDeps & {
   overlays: ReturnType<typeof createOverlayStore>;
 };
 
-/** It speaks only once the phone has taken the new city's alerts. */
+/** Says that the alerts follow a new city, but only once the phone has scheduled them. */
 function announceMoves({ alerts, overlays, preferences, times }: UpkeepDeps): Stop {
   let followed = times.getState()?.place.city;
 
@@ -39,9 +40,7 @@ export function startAlertUpkeep(deps: UpkeepDeps): Stop {
     deps.times.subscribe(sync),
     deps.alertChoices.subscribe(sync),
     deps.quiet.subscribe(sync),
-    deps.preferences.subscribe(({ language }, before) => {
-      if (language !== before.language) sync();
-    }),
+    onLanguageChange(deps.preferences, sync),
     announceMoves(deps),
   ]);
 }

@@ -21,7 +21,10 @@ type AlertReport = AlertHealth & { permission: Permission; plan: Alert[]; city?:
 export type AlertsDeps = StoreDeps &
   AlertChoiceStores & { preferences: PreferencesStore; times: TimesStore };
 
-/** A phone has one queue, so a sync that is under way as data is erased cannot have the last word. */
+/**
+ * Erasing the data makes a new store. It shares the old one's queue, so that a sync which is still
+ * under way cannot bring the erased alerts back.
+ */
 const queues = new WeakMap<NotificationService, SerialQueue>();
 
 async function syncOnce(deps: AlertsDeps): Promise<AlertReport> {
@@ -76,7 +79,7 @@ export function createAlertsStore(deps: AlertsDeps) {
     return answer;
   }
 
-  /** It takes the same road as a prayer's alert, so it proves that road. */
+  /** It is scheduled just as a prayer's alert is, so hearing it shows that those will ring. */
   async function sendTest(sound: AlertSound, delayMs: number): Promise<void> {
     const { language } = deps.preferences.getState();
     const words = translator(language)('alerts.test.alert', { returnObjects: true });

@@ -2,6 +2,7 @@ import { onForeground } from '../../services/device';
 import { type Stop, stopAll } from '../../services/liveValue';
 import { countdownWeek } from '../../utils/countdown/countdownWeek';
 import type { BaseDeps } from '../baseStores';
+import { onLanguageChange } from '../preferencesStore';
 
 /** Keeps the lock screen's countdown the same as the app's times. Each foreground renews it. */
 export function startCountdownSync({ services, times, preferences }: BaseDeps): Stop {
@@ -30,9 +31,7 @@ export function startCountdownSync({ services, times, preferences }: BaseDeps): 
   requestSync();
   return stopAll([
     times.subscribe(requestSync),
-    preferences.subscribe((now, before) => {
-      if (now.language !== before.language) requestSync();
-    }),
+    onLanguageChange(preferences, requestSync),
     onForeground(device, requestSync),
     () => {
       isDue = false;

@@ -3,6 +3,7 @@ import type { RouteReply } from '../../api/contract';
 import { SECOND_MS } from '../../constants/time';
 import type { Failure } from '../../services/backend';
 import type { Clock } from '../../services/clock';
+import { createLatestCall } from '../../utils/async/latestCall';
 import type { Coordinates, Fix } from '../../utils/geo/coordinates';
 import { walkLeft } from '../../utils/hotel/walkLeft';
 import type { GuestBackend } from '../online/guestBackend';
@@ -17,13 +18,11 @@ type RouteState = { route: RouteReply | null; failure: Failure | null; loading: 
 /** One screen's walking route. It is asked for again only after a failure or a wrong turn. */
 export function createRouteStore(backend: GuestBackend, clock: Clock, to: Coordinates) {
   const store = createStore<RouteState>(() => ({ route: null, failure: null, loading: false }));
-  let request: AbortController | undefined;
+  const call = createLatestCall();
   let askedAt = -Infinity;
 
   async function ask(from: Coordinates): Promise<void> {
-    request?.abort();
-    request = new AbortController();
-    const { signal } = request;
+    const signal = call.start();
     askedAt = clock.now();
     store.setState({ loading: true, failure: null });
 
@@ -42,7 +41,7 @@ export function createRouteStore(backend: GuestBackend, clock: Clock, to: Coordi
 
   /** Drops a request that is under way. The next fix may ask at once. */
   function pause(): void {
-    request?.abort();
+    call.abort();
     askedAt = -Infinity;
     store.setState({ loading: false, failure: null });
   }

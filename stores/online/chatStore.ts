@@ -44,6 +44,7 @@ export function createChatStore(deps: StoreDeps & { guestBackend: GuestBackend }
     );
   }
 
+  /** After a failed write the disk may lack any message, so all of them are written. */
   function save(changed: ChatMessage[] = []) {
     const { messages, saveFailed } = store.getState();
     saveMessages(database, saveFailed ? messages : changed).then(
@@ -54,6 +55,7 @@ export function createChatStore(deps: StoreDeps & { guestBackend: GuestBackend }
     );
   }
 
+  /** Puts a question, and its answer if it has one, at the end of the conversation. */
   function putLast(last: ChatMessage[], change: Partial<ChatState>) {
     const earlier = store.getState().messages.filter(({ id }) => id !== last[0]?.id);
     store.setState({ ...change, messages: [...earlier, ...last] });
@@ -81,7 +83,8 @@ export function createChatStore(deps: StoreDeps & { guestBackend: GuestBackend }
   /** Given the id of a failed question, it asks that one again in place of adding another. */
   async function ask(typed: string, id = nanoid()) {
     if (awaited || !isAskable(typed)) return;
-    const call = (awaited = new AbortController());
+    const call = new AbortController();
+    awaited = call;
     const { messages, draft } = store.getState();
     const text = typed.trim();
     const createdAt = services.clock.now();

@@ -5,12 +5,13 @@ import { storedSetting } from '../../database/settings';
 import type { Failure } from '../../services/backend';
 import { onForeground } from '../../services/device';
 import { type Stop, stopAll } from '../../services/liveValue';
+import { createLatestCall } from '../../utils/async/latestCall';
 import type { Instant } from '../../utils/time/zone';
 import type { AccessStore } from '../accessStore';
 import type { StoreDeps } from '../storeDeps';
 import type { GuestBackend } from './guestBackend';
 
-/** Its age goes by `receivedAt`, which is on the phone's clock, since that may not be the server's. */
+/** Its age goes by `receivedAt`, because the phone's clock may differ from the server's. */
 type RateCache = RatesReply & { receivedAt: Instant };
 
 type RatesState = { cache: RateCache | null; refreshing: boolean; failure: Failure | null };
@@ -23,11 +24,10 @@ export async function openRatesStore({ services, database, guestBackend, access 
   const { clock, device, network } = services;
   const saved = await savedRates.load(database);
   const store = createStore<RatesState>(() => ({ cache: saved, refreshing: false, failure: null }));
-  let call: AbortController | undefined;
+  const call = createLatestCall();
 
   async function refresh() {
-    call?.abort();
-    const { signal } = (call = new AbortController());
+    const signal = call.start();
     store.setState({ refreshing: true });
     const reply = await guestBackend.rates({ base: 'SAR' }, signal);
     if (signal.aborted) return;
@@ -61,7 +61,7 @@ export async function openRatesStore({ services, database, guestBackend, access 
       network.online.subscribe(fetchIfNone),
       onForeground(device, fetchIfNone),
       () => {
-        call?.abort();
+        call.abort();
         store.setState({ refreshing: false });
       },
     ]);

@@ -2,6 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { createStore } from 'zustand/vanilla';
 import { MINUTE_MS } from '../../constants/time';
 import { type Stop, stopAll } from '../../services/liveValue';
+import { createLatestCall } from '../../utils/async/latestCall';
 import { createSerialQueue } from '../../utils/async/serialQueue';
 import { reverse, type Utterance } from '../../utils/translate/translation';
 import type { GuestBackend } from '../online/guestBackend';
@@ -43,7 +44,7 @@ export function createInterpreterStore(deps: InterpreterDeps) {
   const say = createSpeech(audio, guestBackend);
   // A task waits for the one before it to close the microphone.
   const enqueue = createSerialQueue();
-  let running = new AbortController();
+  const running = createLatestCall();
   let endedByHand = false;
 
   function stop() {
@@ -52,9 +53,7 @@ export function createInterpreterStore(deps: InterpreterDeps) {
   }
 
   function run(start: Partial<Interpreter>, work: (signal: AbortSignal) => Promise<Fault | null>) {
-    running.abort();
-    running = new AbortController();
-    const { signal } = running;
+    const signal = running.start();
     endedByHand = false;
     store.setState({ ...AT_REST, ...start });
     void enqueue(async () => {
@@ -91,10 +90,11 @@ export function createInterpreterStore(deps: InterpreterDeps) {
     let lastHeard = clock.now();
     while (clock.now() - lastHeard < ABANDONED_MS) {
       const fault = await interpret(true, signal);
-      if (signal.aborted || (fault && fault !== 'silence' && fault !== 'noSpeech')) return fault;
+      const heardNothing = fault === 'silence' || fault === 'noSpeech';
+      if (signal.aborted || (fault && !heardNothing)) return fault;
       endedByHand = false;
       if (fault === 'noSpeech') store.setState({ fault });
-      if (fault) continue;
+      if (heardNothing) continue;
       lastHeard = clock.now();
       const reversed = !store.getState().reversed;
       store.setState({ phase: 'opening', reversed, spokenId: null, fault: null });

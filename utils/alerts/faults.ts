@@ -12,7 +12,7 @@ export type AlertHealth = {
   muting: Muting | null;
 };
 
-/** The gravest comes first. Without permission the others cannot be told apart from it. */
+/** The gravest comes first. Without permission nothing rings, so no other fault is listed. */
 export function faultsOf({ permitted, scheduled, exact, muting }: AlertHealth): AlertFault[] {
   if (!permitted) return ['permission'];
 

@@ -1,11 +1,11 @@
-import type { Language } from '../../constants/languages';
+import type { Words } from '../../constants/languages';
 import type { Prayer } from '../../constants/prayers';
-import type { Media, Sound } from '../media/media';
+import type { Media, BundledSound } from '../media/media';
 import type { AlertChoice } from './choices';
 
-type SystemSound = { id: 'phone' | 'silent'; name: Record<Language, string> };
+type SystemSound = { id: 'phone' | 'silent'; name: Words };
 
-export type AlertSound = Sound | SystemSound;
+export type AlertSound = BundledSound | SystemSound;
 
 export const PHONE_TONE: SystemSound = {
   id: 'phone',
@@ -14,12 +14,12 @@ export const PHONE_TONE: SystemSound = {
 
 export const SILENCE: SystemSound = { id: 'silent', name: { tr: 'Ses yok', en: 'No sound' } };
 
-export function isBundled(sound: AlertSound): sound is Sound {
+export function isBundled(sound: AlertSound): sound is BundledSound {
   return 'alertFile' in sound;
 }
 
 /** The best suited comes first. */
-function adhansFor(prayer: Prayer, { adhans }: Media): Sound[] {
+function adhansFor(prayer: Prayer, { adhans }: Media): BundledSound[] {
   const ordinary = adhans.filter((adhan) => !adhan.morning);
   const morning = adhans.filter((adhan) => adhan.morning);
   return prayer === 'imsak' ? [...morning, ...ordinary] : ordinary;

@@ -7,3 +7,9 @@ export function remember<Key, Value>(workOut: (key: Key) => Value): (key: Key) =
     return value;
   };
 }
+
+/** Works out a value when it is first wanted. */
+export function once<Value>(workOut: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= workOut());
+}

@@ -1,5 +1,6 @@
 import type { Language } from '../../constants/languages';
 import { toWesternDigits } from '../text/digits';
+import { withoutDirectionMarks } from '../text/direction';
 import { NUMBER_MARKS } from '../text/formatNumber';
 
 const AMOUNT_LIMIT = 1_000_000;
@@ -7,8 +8,6 @@ const AMOUNT_LIMIT = 1_000_000;
 type AmountFault = 'empty' | 'unreadable' | 'notPositive' | 'tooPrecise' | 'tooLarge';
 
 type Reading = { amount: number; fault?: never } | { amount?: never; fault: AmountFault };
-
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Arabic's own marks, ٬ and ٫, and a space between thousands mean the same in every notation. */
 function notation({ thousands, decimal }: (typeof NUMBER_MARKS)[Language]): RegExp {
@@ -20,8 +19,7 @@ const NOTATIONS = { tr: notation(NUMBER_MARKS.tr), en: notation(NUMBER_MARKS.en)
 
 /** Takes either notation. Where both fit, as for `1.250`, the app's language decides. */
 export function readAmount(typed: string, language: Language): Reading {
-  const text = toWesternDigits(typed)
-    .replace(DIRECTION_MARKS, '')
+  const text = toWesternDigits(withoutDirectionMarks(typed))
     .replace(/\s+/g, ' ')
     .replace(/ ?([.,]) ?/g, '$1')
     .trim();

@@ -1,7 +1,6 @@
-import type { Language } from '../../constants/languages';
+import type { Words } from '../../constants/languages';
 import type { Counter, Programme, Ruling } from '../../constants/rites';
-
-export type Words = Record<Language, string>;
+import { once } from '../cache/remember';
 
 /** The words themselves, or their name in shared.json. */
 export type Passage = Words | string;
@@ -51,29 +50,24 @@ export type GuideContent = {
   prohibitions: ProhibitionGroup[];
 };
 
-let loaded: GuideContent | undefined;
-
 /** Parsed on first use, so that Home does not wait for it. The build has checked its shape. */
-export function bundledGuide(): GuideContent {
-  loaded ??= {
-    shared: require('../../content/guide/shared.json') as GuideContent['shared'],
-    stages: require('../../content/guide/stages.json') as GuideContent['stages'],
-    programmes: require('../../content/guide/programmes.json') as GuideContent['programmes'],
-    steps: [
-      require('../../content/guide/steps/arafat-and-muzdalifah.json'),
-      require('../../content/guide/steps/hajj-in-mecca.json'),
-      require('../../content/guide/steps/ihram.json'),
-      require('../../content/guide/steps/journey.json'),
-      require('../../content/guide/steps/mina.json'),
-      require('../../content/guide/steps/umrah.json'),
-    ].flat() as StepEntry[],
-    supplications: [
-      require('../../content/guide/supplications/hajj-days.json'),
-      require('../../content/guide/supplications/intentions.json'),
-      require('../../content/guide/supplications/journey.json'),
-      require('../../content/guide/supplications/tawaf-and-say.json'),
-    ].flat() as SupplicationEntry[],
-    prohibitions: require('../../content/guide/prohibitions.json') as ProhibitionGroup[],
-  };
-  return loaded;
-}
+export const bundledGuide = once<GuideContent>(() => ({
+  shared: require('../../content/guide/shared.json') as GuideContent['shared'],
+  stages: require('../../content/guide/stages.json') as GuideContent['stages'],
+  programmes: require('../../content/guide/programmes.json') as GuideContent['programmes'],
+  steps: [
+    require('../../content/guide/steps/arafat-and-muzdalifah.json'),
+    require('../../content/guide/steps/hajj-in-mecca.json'),
+    require('../../content/guide/steps/ihram.json'),
+    require('../../content/guide/steps/journey.json'),
+    require('../../content/guide/steps/mina.json'),
+    require('../../content/guide/steps/umrah.json'),
+  ].flat() as StepEntry[],
+  supplications: [
+    require('../../content/guide/supplications/hajj-days.json'),
+    require('../../content/guide/supplications/intentions.json'),
+    require('../../content/guide/supplications/journey.json'),
+    require('../../content/guide/supplications/tawaf-and-say.json'),
+  ].flat() as SupplicationEntry[],
+  prohibitions: require('../../content/guide/prohibitions.json') as ProhibitionGroup[],
+}));

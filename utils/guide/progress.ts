@@ -64,8 +64,8 @@ export type Standing = {
 };
 
 /**
- * No order is enforced, so a pilgrim carries on from the rite that they touched last. Travel advice
- * moves nobody on: many groups visit Medina, which is listed at the end, before anything else.
+ * No order is enforced, so a pilgrim carries on from the step that they touched last. Travel advice
+ * does not count as that step: many groups visit Medina, which is listed at the end, first of all.
  */
 export function standingIn(progress: Progress, steps: Step[]): Standing {
   const isOpen = (step: Step) => !isOver(statusOf(progress, step));

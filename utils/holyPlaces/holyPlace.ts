@@ -1,5 +1,5 @@
 import { KAABA, PROPHETS_MOSQUE } from '../../constants/holySites';
-import type { Language } from '../../constants/languages';
+import type { Words } from '../../constants/languages';
 import type { Coordinates } from '../geo/coordinates';
 
 export const HOLY_CITIES = ['mecca', 'medina'] as const;
@@ -10,8 +10,6 @@ export const CITY_CENTRES: Record<HolyCity, Coordinates> = {
   mecca: KAABA,
   medina: PROPHETS_MOSQUE,
 };
-
-type Words = Record<Language, string>;
 
 /** A place as staff write it in content/places. */
 export type HolyPlaceEntry = {

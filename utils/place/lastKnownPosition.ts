@@ -1,7 +1,7 @@
 import type { Fix } from '../geo/coordinates';
 import type { Place } from './place';
 
-/** A saved place is renewed only after a move of this much, and an earlier fix is trusted no more. */
+/** A move of less than this does not renew the saved place, so any old fix may be this far out. */
 const UNNOTICED_MOVE_M = 10_000;
 
 /** Where the pilgrim is taken to be while no fix is coming in, and how far out that may be. */

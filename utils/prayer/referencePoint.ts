@@ -4,7 +4,7 @@ import type { Method } from './settings';
 
 export type ReferencePoint = Coordinates & { country: string };
 
-/** For times only: Medina's is 8 km from the mosque. */
+/** Where Umm al-Qura computes each city's times. They are no landmarks: Medina's is 8 km out. */
 const UMM_AL_QURA_POINTS: Partial<Record<string, Coordinates>> = {
   Mecca: { lat: 21.426666, lon: 39.831666 },
   Medina: { lat: 24.54, lon: 39.63 },

@@ -14,9 +14,11 @@ export const METHODS = [
 
 export type Method = (typeof METHODS)[number];
 
+export const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
+
 export type PrayerSettings = {
   method: Method;
-  asrSchool: 'standard' | 'hanafi';
+  asrSchool: (typeof ASR_SCHOOLS)[number];
   hijriCorrection: -1 | 0 | 1;
   liveCountdown: boolean;
 };

@@ -14,6 +14,7 @@ const SAUDI_MIDNIGHT_MS = 21 * HOUR_MS;
 /** Nearer the poles the summer dawn fades into dusk, so adhan's share of the night stands. */
 const CLEAR_DAWN_UP_TO_LAT = 44.5;
 
+// The seconds that are added before rounding were fitted to the published tables.
 const roundUp = (minutes: number) => Math.ceil(minutes + 1.5 / 60);
 const roundDown = (minutes: number) => Math.floor(minutes + 2 / 60);
 

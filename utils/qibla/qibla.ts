@@ -18,7 +18,7 @@ export type Qibla =
 export function qiblaFrom(position: Fix, wasBeside = false): Qibla {
   const km = distanceKm(position, KAABA);
   const errorKm = position.accuracyM / 1000;
-  // The ways to the Kaaba meet again on the far side of the Earth, where a step turns them as much.
+  // The bearing is as unsteady near the point opposite the Kaaba on the globe as near the Kaaba.
   const leverKm = Math.min(km, distanceKm(position, ANTIPODE));
   const mostDoubt = wasBeside ? MOST_DOUBT_AFTER_BESIDE_DEGREES : MOST_DOUBT_DEGREES;
 

@@ -1,3 +1,4 @@
+import { once } from '../cache/remember';
 import { toWesternDigits } from '../text/digits';
 import { fold } from '../text/fold';
 import { POPULAR_NAMES } from './popularNames';
@@ -23,11 +24,12 @@ function lettersOf(text: string): string {
     .replace(/(.)\1+/g, '$1');
 }
 
-/** Arabic writes no short vowels, so Kehf is also Kahf, and Turkish hardens Muhammed to Muhammet. */
+/** Consonants that Turkish spells another way, as in Baqarah and Bakara, or Muhammed and Muhammet. */
+const SOUND_ALIKES: Partial<Record<string, string>> = { q: 'k', w: 'v', j: 'c', d: 't', b: 'p' };
+
+/** Arabic writes no short vowels, so Kehf is also Kahf. */
 function consonantsOf(letters: string): string {
-  return letters
-    .replace(/[aeiou]/g, '')
-    .replace(/[qwjdb]/g, (letter) => 'kvctp'.charAt('qwjdb'.indexOf(letter)));
+  return letters.replace(/[aeiou]/g, '').replace(/./g, (letter) => SOUND_ALIKES[letter] ?? letter);
 }
 
 function listNames(): Name[] {
@@ -45,10 +47,10 @@ function listNames(): Name[] {
   });
 }
 
-let knownNames: Name[] | undefined;
+const knownNames = once(listNames);
 
 function matchName(letters: string): SurahMatch[] {
-  const names = (knownNames ??= listNames());
+  const names = knownNames();
   const consonants = consonantsOf(letters);
   const containing = names.filter((name) => name.letters.includes(letters));
   const ranked = [

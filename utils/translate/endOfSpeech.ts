@@ -68,7 +68,7 @@ export function hear(readings: number[]): Hearing {
   };
 }
 
-/** A turn that is ended by hand may have no pause in it, so its quietest reading stands for one. */
+/** A turn that is ended by hand may have no pause, so its quietest reading is taken as the noise. */
 export function mayHoldSpeech(readings: number[]): boolean {
   const quietest = Math.min(...readings.filter((level) => level > NO_READING_DB));
   return holdsWord(voicedOver(readings, Math.min(quietest + CLEAR_VOICE_DB, CLOSE_VOICE_DB)));

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useServices } from '../../hooks/useServices';
+import { useSettingsAction } from '../../hooks/useSettingsAction';
 import { useStores } from '../../hooks/useStores';
 import { FailureBanner } from '../online/FailureBanner';
 import { Banner } from '../ui/Banner';
 
 /** Why the interpreter stopped, if it did not simply finish. */
-export function FaultBanner() {
+export function InterpreterFaultBanner() {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const openSettings = useSettingsAction();
   const fault = useStore(useStores().interpreter, (state) => state.fault);
 
   switch (fault) {
@@ -24,9 +24,7 @@ export function FaultBanner() {
           tone="fault"
           icon="microphone-off"
           message={t('translate.faults.denied')}
-          actions={[
-            { label: t('common.openSettings'), onPress: () => void links.openAppSettings() },
-          ]}
+          actions={[openSettings]}
         />
       );
     default:

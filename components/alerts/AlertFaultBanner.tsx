@@ -12,9 +12,9 @@ const ICONS: Record<AlertFault, IconName> = {
   doNotDisturb: 'minus-circle',
 };
 
-type FaultBannerProps = { fault: AlertFault };
+type AlertFaultBannerProps = { fault: AlertFault };
 
-export function FaultBanner({ fault }: FaultBannerProps) {
+export function AlertFaultBanner({ fault }: AlertFaultBannerProps) {
   const { t } = useTranslation();
   const { fix } = useAlertFixes();
   const words = t(`alerts.faults.${fault}`, { returnObjects: true });
