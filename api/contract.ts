@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { LANGUAGES } from '../constants/languages';
+import { isCalendarDay } from '../utils/time/calendarDay';
 
 export const QUESTION_LIMIT = 1000;
 export const TURNS_SENT = 10;
@@ -15,32 +16,33 @@ const SPEECH_LIMIT = 4096;
 
 export const SPOKEN_LANGUAGES = ['tr', 'ar', 'en', 'ur', 'id', 'fa', 'fr', 'de'] as const;
 
-const spokenLanguage = z.enum(SPOKEN_LANGUAGES);
-export type SpokenLanguage = z.infer<typeof spokenLanguage>;
+const spokenLanguage = v.picklist(SPOKEN_LANGUAGES);
+export type SpokenLanguage = v.InferOutput<typeof spokenLanguage>;
 
-const textUpTo = (limit: number) => z.string().check(z.trim(), z.minLength(1), z.maxLength(limit));
+const textUpTo = (limit: number) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(limit));
 
-const currencyCode = z.string().check(z.regex(/^[A-Z]{3}$/, 'Expected a code such as SAR'));
+const numberFrom = (least: number, most = Number.MAX_VALUE) =>
+  v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 
-const point = z.object({
-  lat: z.number().check(z.gte(-90), z.lte(90)),
-  lon: z.number().check(z.gte(-180), z.lte(180)),
-});
+const currencyCode = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Expected a code such as SAR'));
 
-const pointAsText = z.pipe(
-  z.pipe(
-    z.string().check(z.regex(/^ *-?\d+(\.\d+)? *, *-?\d+(\.\d+)? *$/, 'Expected lat,lon')),
-    z.transform((text) => {
-      const [lat, lon] = text.split(',');
-      return { lat: Number(lat), lon: Number(lon) };
-    }),
-  ),
+export const calendarDay = v.pipe(v.string(), v.check(isCalendarDay, 'Expected YYYY-MM-DD'));
+
+const point = v.object({ lat: numberFrom(-90, 90), lon: numberFrom(-180, 180) });
+
+const pointAsText = v.pipe(
+  v.string(),
+  v.regex(/^ *-?\d+(\.\d+)? *, *-?\d+(\.\d+)? *$/, 'Expected lat,lon'),
+  v.transform((text) => {
+    const [lat, lon] = text.split(',');
+    return { lat: Number(lat), lon: Number(lon) };
+  }),
   point,
 );
 
 /** The body of every refusal. It is how the app tells this server from a hotel's login page. */
-export const refusalReply = z.object({
-  error: z.enum([
+export const refusalReply = v.object({
+  error: v.picklist([
     'badInput',
     'codeRefused',
     'notFound',
@@ -52,69 +54,71 @@ export const refusalReply = z.object({
     'notSetUp',
     'slow',
   ]),
-  message: z.string(),
+  message: v.string(),
 });
-export type RefusalReply = z.infer<typeof refusalReply>;
+export type RefusalReply = v.InferOutput<typeof refusalReply>;
 
-export const accessReply = z.object({ validUntil: z.iso.date() });
-export type AccessReply = z.infer<typeof accessReply>;
+export const accessReply = v.object({ validUntil: calendarDay });
+export type AccessReply = v.InferOutput<typeof accessReply>;
 
-const turn = z.object({ role: z.enum(['user', 'assistant']), text: textUpTo(TURN_LIMIT) });
-export type Turn = z.infer<typeof turn>;
+const turn = v.object({ role: v.picklist(['user', 'assistant']), text: textUpTo(TURN_LIMIT) });
+export type Turn = v.InferOutput<typeof turn>;
 
-export const assistantRequest = z.object({
+export const assistantRequest = v.object({
   question: textUpTo(QUESTION_LIMIT),
-  turns: z._default(z.array(turn).check(z.maxLength(TURNS_SENT)), []),
+  turns: v.optional(v.pipe(v.array(turn), v.maxLength(TURNS_SENT)), []),
 });
-export type AssistantRequest = z.infer<typeof assistantRequest>;
+export type AssistantRequest = v.InferOutput<typeof assistantRequest>;
 
-/** An empty delta only keeps the connection alive. A refusal ends the answer unfinished. */
-export const answerEvent = z.union([z.object({ delta: z.string() }), refusalReply]);
-export type AnswerEvent = z.infer<typeof answerEvent>;
+/** An empty delta only keeps the connection alive. */
+export const answerDelta = v.object({ delta: v.string() });
+/** A refusal ends the answer unfinished. */
+export type AnswerEvent = v.InferOutput<typeof answerDelta> | RefusalReply;
 export const END_OF_ANSWER = '[DONE]';
 
 /** The fields of the form. The recording is its `audio` file. */
-export const translateRequest = z.object({ srcLang: spokenLanguage, tgtLang: spokenLanguage });
-export type TranslateRequest = z.infer<typeof translateRequest>;
+export const translateRequest = v.object({ srcLang: spokenLanguage, tgtLang: spokenLanguage });
+export type TranslateRequest = v.InferOutput<typeof translateRequest>;
 
-export const translateReply = z.object({ srcText: z.string(), tgtText: z.string() });
-export type TranslateReply = z.infer<typeof translateReply>;
+export const translateReply = v.object({ srcText: v.string(), tgtText: v.string() });
+export type TranslateReply = v.InferOutput<typeof translateReply>;
 
-export const speakRequest = z.object({ text: textUpTo(SPEECH_LIMIT), lang: spokenLanguage });
-export type SpeakRequest = z.infer<typeof speakRequest>;
+export const speakRequest = v.object({ text: textUpTo(SPEECH_LIMIT), lang: spokenLanguage });
+export type SpeakRequest = v.InferOutput<typeof speakRequest>;
 
-export const ratesRequest = z.object({ base: z._default(currencyCode, 'SAR') });
-export type RatesRequest = z.infer<typeof ratesRequest>;
+export const ratesRequest = v.object({ base: v.optional(currencyCode, 'SAR') });
+export type RatesRequest = v.InferOutput<typeof ratesRequest>;
 
-export const ratesReply = z
-  .object({
+export const ratesReply = v.pipe(
+  v.object({
     base: currencyCode,
-    rates: z.record(currencyCode, z.number().check(z.positive())),
-    fetchedAt: z.iso.datetime(),
+    rates: v.record(currencyCode, v.pipe(v.number(), v.finite(), v.gtValue(0))),
+    fetchedAt: v.pipe(v.string(), v.isoTimestamp()),
     /** Central banks publish once a day, and not on their holidays. */
-    publishedOn: z.iso.date(),
-  })
-  .check(z.refine(({ rates }) => 'SAR' in rates && 'TRY' in rates, 'Expected SAR and TRY'));
-export type RatesReply = z.infer<typeof ratesReply>;
+    publishedOn: calendarDay,
+  }),
+  v.check(({ rates }) => 'SAR' in rates && 'TRY' in rates, 'Expected SAR and TRY'),
+);
+export type RatesReply = v.InferOutput<typeof ratesReply>;
 
-export const placesRequest = z.object({
+export const placesRequest = v.object({
   q: textUpTo(PLACE_QUERY_LIMIT),
-  lang: z._default(z.enum(LANGUAGES), 'tr'),
+  lang: v.optional(v.picklist(LANGUAGES), 'tr'),
 });
-export type PlacesRequest = z.infer<typeof placesRequest>;
+export type PlacesRequest = v.InferOutput<typeof placesRequest>;
 
-export const placesReply = z.object({
-  places: z.array(z.extend(point, { name: z.string(), address: z.string() })),
+export const placesReply = v.object({
+  places: v.array(v.object({ ...point.entries, name: v.string(), address: v.string() })),
 });
-export type PlacesReply = z.infer<typeof placesReply>;
+export type PlacesReply = v.InferOutput<typeof placesReply>;
 export type FoundPlace = PlacesReply['places'][number];
 
-export const routeRequest = z.object({ from: pointAsText, to: pointAsText });
-export type RouteRequest = z.infer<typeof routeRequest>;
+export const routeRequest = v.object({ from: pointAsText, to: pointAsText });
+export type RouteRequest = v.InferOutput<typeof routeRequest>;
 
-export const routeReply = z.object({
-  points: z.array(point).check(z.minLength(2)),
-  distanceM: z.number().check(z.nonnegative()),
-  durationS: z.number().check(z.nonnegative()),
+export const routeReply = v.object({
+  points: v.pipe(v.array(point), v.minLength(2)),
+  distanceM: numberFrom(0),
+  durationS: numberFrom(0),
 });
-export type RouteReply = z.infer<typeof routeReply>;
+export type RouteReply = v.InferOutput<typeof routeReply>;

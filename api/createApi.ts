@@ -2,6 +2,7 @@ import express, { type Express } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
+import * as v from 'valibot';
 import { MINUTE_MS } from '../constants/time';
 import type { Instant } from '../utils/time/zone';
 import { accessReply, PATIENCE_MS } from './contract';
@@ -59,7 +60,7 @@ export function createApi(providers: Partial<Providers>, options: ApiOptions): E
     }),
     requireGuestCode(guestCodes, now),
   );
-  api.get('/access', (_request, response) => response.json(accessReply.parse(response.locals)));
+  api.get('/access', (_request, response) => response.json(v.parse(accessReply, response.locals)));
   api.post('/assistant', readJsonBody, assistantRoute(deps));
   api.post('/translate', readAudioForm, translateRoute(deps));
   api.post('/speak', readJsonBody, speakRoute(deps));

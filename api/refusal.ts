@@ -1,9 +1,5 @@
-import { en } from 'zod/locales';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { RefusalReply } from './contract';
-
-// zod/mini has no wording of its own, and without one it would not name the cause of a fault.
-z.config(en());
 
 const STATUSES: Record<RefusalReply['error'], number> = {
   badInput: 400,
@@ -33,23 +29,20 @@ export class Refusal extends Error {
 /** A provider's own message can quote what the pilgrim sent, so only the kind of fault is kept. */
 export function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof z.core.$ZodError || error instanceof SyntaxError) {
+  if (v.isValiError(error) || error instanceof SyntaxError) {
     return new Refusal('failed', "The provider's reply could not be read.");
   }
-  const status = z.object({ status: z.number() }).safeParse(error).data?.status;
   return new Refusal(
     'failed',
-    status
-      ? `The provider answered ${status}.`
+    v.is(v.object({ status: v.number() }), error)
+      ? `The provider answered ${error.status}.`
       : 'The provider could not be reached, or broke off.',
   );
 }
 
-export function readInput<Value>(shape: z.ZodMiniType<Value>, input: unknown): Value {
-  const read = shape.safeParse(input);
-  if (read.success) return read.data;
-  const causes = read.error.issues.map(
-    ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
-  );
+export function readInput<Value>(shape: v.GenericSchema<unknown, Value>, input: unknown): Value {
+  const read = v.safeParse(shape, input, { abortPipeEarly: true });
+  if (read.success) return read.output;
+  const causes = read.issues.map((issue) => `${v.getDotPath(issue) ?? 'body'}: ${issue.message}`);
   throw new Refusal('badInput', causes.join('; '));
 }

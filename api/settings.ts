@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { isCalendarDay } from '../utils/time/calendarDay';
 import { SPOKEN_LANGUAGES } from './contract';
 import { chatProvider } from './providers/chat';
 import { frankfurterProvider } from './providers/frankfurter';
@@ -11,49 +12,53 @@ import { transcribeProvider } from './providers/transcribe';
 
 type Environment = Record<string, string | undefined>;
 
-const text = z.optional(z.string());
-const modelName = z.string('must be set along with its address');
-const address = z.optional(
-  z.url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' }),
+const text = v.optional(v.string());
+const modelName = v.string('must be set along with its address');
+const address = v.optional(
+  v.message(
+    v.pipe(v.string(), v.url(), v.regex(/^https?:\/\//i)),
+    'must be an address that starts with http:// or https://',
+  ),
 );
-const port = z.coerce
-  .number('must be a number')
-  .check(
-    z.refine((value) => Number.isInteger(value) && value >= 0 && value < 2 ** 16, 'must be a port'),
-  );
-const count = z.coerce.number('must be a number').check(z.gte(1, 'must be 1 or more'));
+const number = v.pipe(v.string(), v.transform(Number), v.finite('must be a number'));
+const port = v.message(
+  v.pipe(number, v.integer(), v.minValue(0), v.ltValue(2 ** 16)),
+  'must be a port',
+);
+const count = v.pipe(number, v.minValue(1, 'must be 1 or more'));
 
 const CODE_FORM =
   'must hold <sha256>:<YYYY-MM-DD> entries with commas between, as `npm run guest-code` prints them';
 
-const guestCodes = z.pipe(
-  z.pipe(
-    z.string(CODE_FORM),
-    z.transform((list) =>
-      list
-        .toLowerCase()
-        .split(',')
-        .filter((entry) => entry.trim())
-        .map((entry) => {
-          const [hash = '', ...date] = entry.split(':');
-          return { hash: hash.trim(), validUntil: date.join(':').trim() };
-        }),
-    ),
+const guestCode = v.pipe(
+  v.string(),
+  v.transform((entry) => {
+    const [hash = '', ...date] = entry.split(':');
+    return { hash: hash.trim().toLowerCase(), validUntil: date.join(':').trim() };
+  }),
+  v.check(({ hash, validUntil }) => /^[\da-f]{64}$/.test(hash) && isCalendarDay(validUntil)),
+);
+
+const guestCodes = v.message(
+  v.pipe(
+    v.string(),
+    v.transform((list) => list.split(',').filter((entry) => entry.trim())),
+    v.array(guestCode),
+    v.nonEmpty(),
   ),
-  z
-    .array(
-      z.object({ hash: z.hash('sha256', { error: CODE_FORM }), validUntil: z.iso.date(CODE_FORM) }),
-    )
-    .check(z.minLength(1, CODE_FORM)),
+  CODE_FORM,
 );
 
 /** A blank setting counts as unset. A wrong one throws, with its name. */
-function read<Value>(environment: Environment, name: string, shape: z.ZodMiniType<Value>): Value {
+function read<Value>(
+  environment: Environment,
+  name: string,
+  shape: v.GenericSchema<unknown, Value>,
+): Value {
   const typed = environment[name]?.trim();
-  const setting = shape.safeParse(typed === '' ? undefined : typed);
-  if (!setting.success)
-    throw new Error(`${name} ${setting.error.issues[0]?.message ?? 'is wrong'}.`);
-  return setting.data;
+  const setting = v.safeParse(shape, typed === '' ? undefined : typed);
+  if (!setting.success) throw new Error(`${name} ${setting.issues[0].message}.`);
+  return setting.output;
 }
 
 function readProviders(environment: Environment) {
@@ -96,9 +101,9 @@ function readProviders(environment: Environment) {
 
 export function readSettings(environment: Environment) {
   return {
-    port: read(environment, 'PORT', z._default(port, 8080)),
+    port: read(environment, 'PORT', v.optional(port, '8080')),
     guestCodes: read(environment, 'GUEST_CODES', guestCodes),
-    requestsPerMinute: read(environment, 'REQUESTS_PER_MINUTE', z.optional(count)),
+    requestsPerMinute: read(environment, 'REQUESTS_PER_MINUTE', v.optional(count)),
     trustedProxies: read(environment, 'TRUSTED_PROXIES', text),
     ...readProviders(environment),
   };

@@ -15,7 +15,7 @@ describe('bad input', () => {
     expect(reply.status).toBe(400);
     expect(reply.body).toEqual({
       error: 'badInput',
-      message: expect.stringMatching(`^${field}: .*expected`),
+      message: expect.stringMatching(`^${field}: .*Expected`),
     });
   });
 

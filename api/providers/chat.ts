@@ -1,19 +1,19 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { Refusal } from '../refusal';
 import { modelClient, type ModelHost } from './modelClient';
 import { assistantPrompt, translationPrompt } from './prompts';
 import type { Providers } from './providers';
 
 /** Reasoning comes in fields beside this one, and is not for the pilgrim. */
-const words = z.object({ content: z.nullish(z.string()) });
+const words = v.object({ content: v.nullish(v.string()) });
 
-const streamEvent = z.object({
-  choices: z.nullish(
-    z.array(z.object({ delta: z.nullish(words), finish_reason: z.nullish(z.string()) })),
+const streamEvent = v.object({
+  choices: v.nullish(
+    v.array(v.object({ delta: v.nullish(words), finish_reason: v.nullish(v.string()) })),
   ),
 });
 
-const completion = z.object({ choices: z.array(z.object({ message: words })) });
+const completion = v.object({ choices: v.array(v.object({ message: words })) });
 
 export function chatProvider(host: ModelHost, model: string): Providers['chat'] {
   const { completions } = modelClient(host).chat;
@@ -24,7 +24,7 @@ export function chatProvider(host: ModelHost, model: string): Providers['chat'] 
       const events = await completions.create({ model, messages, stream: true }, { signal });
       let ending: string | null | undefined;
       for await (const event of events) {
-        const choice = streamEvent.parse(event).choices?.[0];
+        const choice = v.parse(streamEvent, event).choices?.[0];
         ending = choice?.finish_reason ?? ending;
         yield choice?.delta?.content ?? '';
       }
@@ -36,7 +36,7 @@ export function chatProvider(host: ModelHost, model: string): Providers['chat'] 
     async translate(speech, signal) {
       const messages = translationPrompt(speech);
       const reply = await completions.create({ model, messages }, { signal });
-      return completion.parse(reply).choices[0]?.message.content ?? '';
+      return v.parse(completion, reply).choices[0]?.message.content ?? '';
     },
   };
 }

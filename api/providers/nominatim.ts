@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { getJson } from './getJson';
 import type { Providers } from './providers';
 
-const degrees = z.pipe(z.string().check(z.regex(z.regexes.number)), z.transform(Number));
+const degrees = v.pipe(v.string(), v.decimal(), v.transform(Number));
 
-const results = z.array(
-  z.object({ lat: degrees, lon: degrees, name: z.nullish(z.string()), display_name: z.string() }),
+const results = v.array(
+  v.object({ lat: degrees, lon: degrees, name: v.nullish(v.string()), display_name: v.string() }),
 );
 
 export function nominatimProvider(url: string): Providers['places'] {
@@ -18,7 +18,7 @@ export function nominatimProvider(url: string): Providers['places'] {
       // Few Saudi places have a Turkish name, and an English one reads better than none.
       'accept-language': `${lang},en`,
     };
-    const found = results.parse(await getJson(`${url}/search`, { params, signal }));
+    const found = v.parse(results, await getJson(`${url}/search`, { params, signal }));
 
     return found.map(({ lat, lon, name: ownName, display_name: fullName }) => {
       const parts = fullName.split(', ');

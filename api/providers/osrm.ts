@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { routeReply } from '../contract';
 import { getJson } from './getJson';
 import type { Providers } from './providers';
@@ -6,16 +6,16 @@ import type { Providers } from './providers';
 /** With no such limit, a point far from every path gets a route to somewhere else. */
 const NEAREST_PATH_M = 500;
 
-const reply = z.union([
-  z.object({ code: z.enum(['NoRoute', 'NoSegment']) }),
-  z.object({
-    code: z.literal('Ok'),
-    waypoints: z.array(z.object({ distance: z.number() })),
-    routes: z.array(
-      z.object({
-        distance: z.number(),
-        duration: z.number(),
-        geometry: z.object({ coordinates: z.array(z.tuple([z.number(), z.number()])) }),
+const reply = v.union([
+  v.object({ code: v.picklist(['NoRoute', 'NoSegment']) }),
+  v.object({
+    code: v.literal('Ok'),
+    waypoints: v.array(v.object({ distance: v.number() })),
+    routes: v.array(
+      v.object({
+        distance: v.number(),
+        duration: v.number(),
+        geometry: v.object({ coordinates: v.array(v.tuple([v.number(), v.number()])) }),
       }),
     ),
   }),
@@ -30,13 +30,13 @@ export function osrmProvider(url: string): Providers['routes'] {
 
   return async ({ from, to }, signal) => {
     const address = `${url}/route/v1/foot/${from.lon},${from.lat};${to.lon},${to.lat}`;
-    const found = reply.parse(await getJson(address, { params, signal, statuses: [200, 400] }));
+    const found = v.parse(reply, await getJson(address, { params, signal, statuses: [200, 400] }));
     if (found.code !== 'Ok') return null;
 
     const [walk] = found.routes;
     // Other servers speak this protocol too, and may not keep to the radius.
     if (!walk || found.waypoints.some(({ distance }) => distance > NEAREST_PATH_M)) return null;
-    return routeReply.parse({
+    return v.parse(routeReply, {
       points: walk.geometry.coordinates.map(([lon, lat]) => ({ lat, lon })),
       distanceM: Math.round(walk.distance),
       durationS: Math.round(walk.duration),

@@ -1,10 +1,10 @@
 import { toFile } from 'openai';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { modelClient, type ModelHost } from './modelClient';
 import type { Providers } from './providers';
 
 /** whisper.cpp answers 200 with no text when it cannot read a file, and that is not silence. */
-const transcript = z.object({ text: z.string() });
+const transcript = v.object({ text: v.string() });
 
 export function transcribeProvider(host: ModelHost, model: string): Providers['transcribe'] {
   const { transcriptions } = modelClient(host).audio;
@@ -12,6 +12,6 @@ export function transcribeProvider(host: ModelHost, model: string): Providers['t
   return async ({ audio, lang }, signal) => {
     const file = await toFile(audio, 'speech.m4a', { type: 'audio/mp4' });
     const reply = await transcriptions.create({ file, model, language: lang }, { signal });
-    return transcript.parse(reply).text;
+    return v.parse(transcript, reply).text;
   };
 }

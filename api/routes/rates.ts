@@ -1,4 +1,5 @@
 import type { RequestHandler } from 'express';
+import * as v from 'valibot';
 import { MINUTE_MS } from '../../constants/time';
 import type { Instant } from '../../utils/time/zone';
 import { type RatesReply, ratesReply, ratesRequest } from '../contract';
@@ -14,7 +15,7 @@ function cacheRates(deps: RouteDeps): () => Promise<RatesReply> {
   async function fetchRates(): Promise<RatesReply> {
     const published = await callProvider(deps, providerFor(deps, 'rates'));
     const fetchedAt = new Date(deps.now()).toISOString();
-    return ratesReply.parse({ ...published, base: 'SAR', fetchedAt });
+    return v.parse(ratesReply, { ...published, base: 'SAR', fetchedAt });
   }
 
   return () => {

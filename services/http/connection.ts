@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import type { ZodMiniType } from 'zod/mini';
+import * as v from 'valibot';
 import type { Reply } from '../backend';
 import { failedReply, readJson } from './replies';
 import type { Watch } from './watchedCall';
@@ -21,12 +21,12 @@ function send<Body>({ onProgress, ...connection }: Connection, request: AxiosReq
 
 export async function fetchJson<Value>(
   connection: Connection,
-  shape: ZodMiniType<Value>,
+  shape: v.GenericSchema<unknown, Value>,
   request: AxiosRequestConfig = {},
 ): Promise<Reply<Value>> {
   const { data, status } = await send<unknown>(connection, request);
-  const reply = shape.safeParse(data);
-  return reply.success ? { ok: true, value: reply.data } : failedReply(data, status);
+  const reply = v.safeParse(shape, data);
+  return reply.success ? { ok: true, value: reply.output } : failedReply(data, status);
 }
 
 export async function fetchSound(

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { type RefusalReply, refusalReply } from '../../api/contract';
 import type { Failure, Reply } from '../backend';
 
@@ -27,7 +28,6 @@ export function readJson(text: string): unknown {
 
 /** Explains a reply that is not the one asked for. A status alone never blames the guest code. */
 export function failedReply(body: unknown, status = 0): Reply<never> {
-  const refusal = refusalReply.safeParse(body);
-  if (refusal.success) return { ok: false, failure: FAILURES[refusal.data.error] };
+  if (v.is(refusalReply, body)) return { ok: false, failure: FAILURES[body.error] };
   return { ok: false, failure: GATEWAY_STATUSES.includes(status) ? 'unavailable' : 'noConnection' };
 }

@@ -1,5 +1,6 @@
 import EventSource from 'react-native-sse';
-import { answerEvent, END_OF_ANSWER } from '../../api/contract';
+import * as v from 'valibot';
+import { answerDelta, END_OF_ANSWER } from '../../api/contract';
 import { SECOND_MS } from '../../constants/time';
 import type { Reply, StreamedQuestion } from '../backend';
 import type { Connection } from './connection';
@@ -39,8 +40,8 @@ export function streamAnswer(
 
     stream.addEventListener('message', ({ data }) => {
       clearTimeout(firstEventDue);
-      const event = answerEvent.safeParse(readJson(data ?? '')).data;
-      if (event && 'delta' in event) {
+      const event = readJson(data ?? '');
+      if (v.is(answerDelta, event)) {
         onProgress();
         answer += event.delta;
         if (event.delta) onDelta(event.delta);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Coordinates } from '../geo/coordinates';
 import { toWesternDigits } from '../text/digits';
 import type { Instant } from '../time/zone';
@@ -31,17 +31,18 @@ const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const PHONE_OR_NOTHING = /^(\(?\+?([\s()./\u2010-\u2015-]*\d){7,17})?$/;
 
 function textFor(field: HotelField) {
-  return z.string().check(z.trim(), z.maxLength(HOTEL_LIMITS[field], 'tooLong'));
+  return v.pipe(v.string(), v.trim(), v.maxLength(HOTEL_LIMITS[field], 'tooLong'));
 }
 
-const detailsSchema = z.object({
-  name: textFor('name').check(z.minLength(1, 'missing')),
+const detailsSchema = v.object({
+  name: v.pipe(textFor('name'), v.nonEmpty('missing')),
   room: textFor('room'),
   nearestGate: textFor('nearestGate'),
   addressText: textFor('addressText'),
-  phone: textFor('phone').check(
-    z.overwrite((phone) => toWesternDigits(phone).replace(DIRECTION_MARKS, '').trim()),
-    z.regex(PHONE_OR_NOTHING, 'notAPhone'),
+  phone: v.pipe(
+    textFor('phone'),
+    v.transform((phone) => toWesternDigits(phone).replace(DIRECTION_MARKS, '').trim()),
+    v.regex(PHONE_OR_NOTHING, 'notAPhone'),
   ),
 });
 
@@ -50,11 +51,11 @@ export function checkDetails(typed: HotelDetails): {
   details: HotelDetails | null;
   problems: HotelProblems;
 } {
-  const { data, error } = detailsSchema.safeParse(typed);
+  const { success, output, issues } = v.safeParse(detailsSchema, typed);
   const problems: HotelProblems = {};
   for (const field of HOTEL_FIELDS) {
-    const message = error?.issues.find(({ path }) => path[0] === field)?.message;
+    const message = issues?.find((issue) => v.getDotPath(issue) === field)?.message;
     problems[field] = PROBLEMS.find((problem) => problem === message);
   }
-  return { details: data ?? null, problems };
+  return { details: success ? output : null, problems };
 }

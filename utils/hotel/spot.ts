@@ -1,16 +1,17 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-const spotSchema = z.object({
-  lat: z.number(),
-  lon: z.number(),
-  name: z.optional(z.string()),
-  addressText: z.optional(z.string()),
+const spotSchema = v.object({
+  lat: v.number(),
+  lon: v.number(),
+  name: v.optional(v.string()),
+  addressText: v.optional(v.string()),
 });
 
 /** Where the pilgrim says that the hotel is. A search also knows its name and address. */
-export type HotelSpot = z.infer<typeof spotSchema>;
+export type HotelSpot = v.InferOutput<typeof spotSchema>;
 
 /** A link can carry only text, so no link can move the hotel. */
 export function spotIn(routeParams: unknown): HotelSpot | undefined {
-  return spotSchema.safeParse(routeParams).data;
+  const spot = v.safeParse(spotSchema, routeParams);
+  return spot.success ? spot.output : undefined;
 }

@@ -13,6 +13,12 @@ export function utcMidnight(day: CalendarDay): Instant {
   return Date.parse(day);
 }
 
+/** False for a day that no calendar has, such as 30 February. */
+export function isCalendarDay(text: string): boolean {
+  const midnight = utcMidnight(text);
+  return !Number.isNaN(midnight) && utcDay(midnight) === text;
+}
+
 export function dayAt(instant: Instant, zone: Zone): CalendarDay {
   return utcDay(instant + zone.offsetAt(instant));
 }

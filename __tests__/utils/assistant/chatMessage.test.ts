@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { assistantRequest } from '../../../api/contract';
 import { recentTurns } from '../../../utils/assistant/chatMessage';
 
@@ -17,5 +18,5 @@ test('a question that got no answer is left out', () => {
 
 test('a very long answer does not make the next question too large for the API', () => {
   const turns = recentTurns([message('dua '.repeat(2500), 'assistant')]);
-  expect(assistantRequest.safeParse({ question: 'Sonra?', turns }).success).toBe(true);
+  expect(v.is(assistantRequest, { question: 'Sonra?', turns })).toBe(true);
 });
