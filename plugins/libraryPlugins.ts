@@ -20,6 +20,8 @@ export function libraryPlugins({ mapsKeys }: BuildSettings): ExpoConfig['plugins
   return [
     '@bacons/apple-targets',
     ['expo-audio', { enableBackgroundPlayback: true }],
+    // Built with Xcode 27 or later, an app without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-localization', { supportsRTL: false }],
     [

@@ -94,6 +94,7 @@ describe('the iOS project', () => {
   });
 
   test.each([
+    ['uses the scene life cycle', INFO, 'EXExpoAppSceneDelegate'],
     ['supports Live Activities', INFO, /NSSupportsLiveActivities<\/key>\s*<true/],
     ['plays in the background', INFO, /UIBackgroundModes<\/key>\s*<array>\s*<string>audio/],
     ['has its Maps key', 'ios/Refik/AppDelegate.swift', 'provideAPIKey("ios-maps-key")'],
