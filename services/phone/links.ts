@@ -3,14 +3,16 @@ import { addEventListener, getInitialURL, openSettings, openURL } from 'expo-lin
 import { Share } from 'react-native';
 import type { Links } from '../links';
 
-let launchUrlTaken = false;
+let takenLaunchUrl: string | null = null;
 
 export const phoneLinks: Links = {
   // The system repeats it all through a run, which would enter an erased guest code again.
+  // Android can also launch the app by another link while its JavaScript is still alive.
   async launchUrl() {
-    if (launchUrlTaken) return null;
-    launchUrlTaken = true;
-    return getInitialURL();
+    const url = await getInitialURL();
+    if (url === takenLaunchUrl) return null;
+    takenLaunchUrl = url;
+    return url;
   },
   onIncoming(listener) {
     const subscription = addEventListener('url', ({ url }) => listener(url));

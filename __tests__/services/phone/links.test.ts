@@ -1,8 +1,8 @@
-import { openURL } from 'expo-linking';
+import { getInitialURL, openURL } from 'expo-linking';
 import { phoneLinks } from '../../../services/phone/links';
 
 jest.mock('expo-linking', () => ({
-  getInitialURL: async () => 'refik://notes',
+  getInitialURL: jest.fn(async () => 'refik://notes'),
   openURL: jest.fn(),
   canOpenURL: async () => false,
 }));
@@ -22,4 +22,10 @@ test('the link that started the app is handed over only once', async () => {
     'refik://notes',
     null,
   ]);
+});
+
+test('a link that starts the app again in the same process is handed over too', async () => {
+  await phoneLinks.launchUrl();
+  getInitialURL.mockResolvedValueOnce('refik://hotel');
+  expect(await phoneLinks.launchUrl()).toBe('refik://hotel');
 });
