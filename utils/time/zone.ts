@@ -29,7 +29,8 @@ function buildZone(name: string): Zone {
     const numbers = format.format(instant).split(/\D+/).map(Number);
     const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = numbers;
     const wholeMinute = Math.floor(instant / MINUTE_MS) * MINUTE_MS;
-    return Date.UTC(year, month - 1, day, hour, minute) - wholeMinute;
+    // Hermes on Android asks the system for hours 1 to 24, even for the h23 cycle.
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute;
   }
 
   function offsetAtMidnight(dayNumber: number): number {

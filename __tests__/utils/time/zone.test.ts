@@ -21,3 +21,8 @@ test('the day on which summer time begins starts in winter time', () => {
     Date.parse('2027-03-27T23:00Z'),
   );
 });
+
+test('a midnight that the engine writes as hour 24 stays on its own day', () => {
+  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce({ format: () => '2/2/2027, 24:00' });
+  expect(dayAt(Date.parse('2027-02-02T00:00Z'), namedZone('Europe/London'))).toBe('2027-02-02');
+});
