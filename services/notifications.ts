@@ -2,6 +2,7 @@ import type { Language } from '../constants/languages';
 import type { Alert, PendingAlert } from '../utils/alerts/alert';
 import type { Muting } from '../utils/alerts/faults';
 import type { AlertSound } from '../utils/alerts/sounds';
+import type { Instant } from '../utils/time/zone';
 import type { Stop } from './liveValue';
 import type { Permission } from './permission';
 
@@ -20,6 +21,8 @@ export type NotificationService = {
   /** Replaces the pending alert of the same id. */
   schedule: (alert: Alert) => Promise<void>;
   cancel: (id: string) => Promise<void>;
+  /** Takes shown alerts that were due before this instant off the screen. */
+  dismissBefore: (instant: Instant) => Promise<void>;
   /** Starts with the tap that launched the app, if one did. A tap can be reported more than once. */
   onTap: (listener: (alert: TappedAlert) => void) => Stop;
   /** Android's page for volumes and Do Not Disturb. */

@@ -101,6 +101,8 @@ export function standInNotifications(world: World) {
       hold(without(id));
       return Promise.resolve();
     },
+    // `delivered` is a record of all that has rung, so nothing leaves it.
+    dismissBefore: () => Promise.resolve(),
     onTap,
     openSoundSettings() {
       if (world.getState().answer === 'granted') mute(null);

@@ -3,6 +3,7 @@ import { sendIntent } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Muting } from '../../utils/alerts/faults';
+import type { Instant } from '../../utils/time/zone';
 import type { NotificationService, TappedAlert } from '../notifications';
 import type { Permission } from '../permission';
 import { channelMuting, makeChannels } from './notificationChannels';
@@ -29,6 +30,14 @@ async function iosMuting(): Promise<Muting | null> {
 
 function readRequest({ identifier, content }: Notifications.NotificationRequest): TappedAlert {
   return { id: identifier, at: Number(content.data?.at), soundId: String(content.data?.soundId) };
+}
+
+/** Android lists the countdown and the player here too. They have no instant, so they stay. */
+async function dismissBefore(instant: Instant) {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    const { id, at } = readRequest(request);
+    if (at < instant) await Notifications.dismissNotificationAsync(id);
+  }
 }
 
 function onTap(listener: (alert: TappedAlert) => void) {
@@ -60,6 +69,7 @@ export function createPhoneNotifications(): NotificationService {
       await Notifications.scheduleNotificationAsync((onIos ? iosRequest : androidRequest)(alert));
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
+    dismissBefore,
     onTap,
     openSoundSettings: () => sendIntent('android.settings.SOUND_SETTINGS'),
   };

@@ -1,4 +1,5 @@
 import type { Language } from '../../constants/languages';
+import { HOUR_MS } from '../../constants/time';
 import type { Services } from '../../services/services';
 import type { Alert } from '../../utils/alerts/alert';
 import { changesToMatch } from '../../utils/alerts/changes';
@@ -23,6 +24,9 @@ export async function matchPlan(
   plan: Alert[],
   language: Language,
 ): Promise<Outcome> {
+  // With about 25 of an app's notifications left uncleared, Android drops its new ones unheard.
+  notifications.dismissBefore(clock.now() - HOUR_MS).catch(() => undefined);
+
   try {
     await notifications.prepareSounds(soundsIn(plan), language);
     const { cancel, issue } = changesToMatch(plan, await notifications.pending(), clock.now());

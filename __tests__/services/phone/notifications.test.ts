@@ -13,10 +13,12 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getNotificationChannelsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -64,6 +66,16 @@ describe.each(['ios', 'android'])('on %s', (system) => {
   test('an alert is cancelled by its id', async () => {
     await serviceOn(system).cancel(ALERT.id);
     expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(ALERT.id);
+  });
+
+  test('an old alert is dismissed, while a fresh one and the countdown stay', async () => {
+    Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+      { request: await requestOn(system, { id: 'old', at: AT - 1 }) },
+      { request: await requestOn(system) },
+      { request: { identifier: 'countdown', content: { data: {} } } },
+    ]);
+    await serviceOn(system).dismissBefore(AT);
+    expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['old']]);
   });
 
   test('an alert shows and sounds while the app is open', async () => {
