@@ -7,7 +7,8 @@ import { PlaceGate } from './PlaceGate';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
-  screenOptions: { headerShown: false },
+  // From iOS 26 a drag anywhere would go back, also on a map or from the button held to talk.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     anytime: {
       screens: ANYTIME_ROUTES,
