@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView } from 'react-native';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { openApp, pass } from '../support/app';
 
 const KEYBOARD = { endCoordinates: { screenX: 0, screenY: 360, width: 360, height: 280 } };
@@ -49,4 +49,14 @@ test("the gate's picture makes way for the keyboard, and its field stays the sam
   await keyboard('keyboardDidShow');
   expect(screen.queryByText('Refik')).toBeNull();
   expect(field).toBeOnTheScreen();
+});
+
+test("a form's field that the keyboard has covered is scrolled up, with room for its error", async () => {
+  await openApp({ path: 'hotel/details' });
+  const endingAt = (bottom) => ({ getBoundingClientRect: () => ({ bottom }) });
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(endingAt(500));
+  const view = { ...endingAt(300), scrollTop: 10, contains: () => true };
+  jest.mocked(ScrollView.prototype.getNativeScrollRef).mockReturnValueOnce(view);
+  await keyboard('keyboardDidShow');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 234 });
 });

@@ -1,8 +1,9 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, type Ref, use } from 'react';
+import { type ReactNode, type RefObject, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, PILL_CLEARANCE, SPACE } from '../../constants/layout';
+import { useFieldAboveKeyboard } from '../../hooks/useFieldAboveKeyboard';
 import { usePalette } from '../../hooks/useTheme';
 import { Sky } from '../scenery/Sky';
 import { SkyScene } from '../scenery/SkyScene';
@@ -24,7 +25,7 @@ type ScreenProps = {
   footer?: ReactNode;
   /** False when the child fills the screen and scrolls by itself, as a `List` does. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 };
 
@@ -39,11 +40,11 @@ export function Screen(props: ScreenProps) {
     pinned,
     footer,
     scroll = true,
-    scrollRef,
     children,
   } = props;
   const { page } = usePalette();
   const insets = useSafeAreaInsets();
+  const scrollRef = useFieldAboveKeyboard(props.scrollRef);
   const inTabs = use(TabBarLayoutContext) !== undefined;
 
   const foot = { paddingBottom: insets.bottom + (inTabs ? PILL_CLEARANCE : 0) + SPACE.md };
@@ -55,7 +56,12 @@ export function Screen(props: ScreenProps) {
   return (
     <View style={[styles.fill, { backgroundColor: page, paddingTop: insets.top + SPACE.md }]}>
       {backdrop ?? <Sky />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so a fixed foot needs no room for that above it.
+        keyboardVerticalOffset={scroll && !footer ? 0 : -insets.bottom}
+        style={styles.fill}
+      >
         {!scene && header}
         {!!pinned && <View style={styles.pinned}>{pinned}</View>}
         {scroll ? (
