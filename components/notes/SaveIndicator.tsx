@@ -44,7 +44,7 @@ function Failure() {
   const retry = { icon: 'refresh', label: t('common.retry'), onPress: useFlushNotes() } as const;
   return (
     <View style={styles.row}>
-      <Text role="alert" aria-live="assertive" variant="strong" ink="error" style={styles.grow}>
+      <Text role="alert" variant="strong" ink="error" style={styles.grow}>
         {t('notes.status.failed')}
       </Text>
       {largeText ? <IconButton {...retry} /> : <Chips chips={[retry]} />}

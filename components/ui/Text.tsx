@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import type { Ink } from '../../constants/palettes';
 import type { TypeVariant } from '../../constants/typography';
 import { useInk, useTypeStyle } from '../../hooks/useTheme';
@@ -9,14 +14,24 @@ type TextProps = NativeTextProps & {
   align?: 'left' | 'center' | 'right';
   /** Enlarges the variant on top of the phone's own text size. */
   zoom?: number;
+  'aria-live'?: 'polite';
 };
 
 export function Text({ variant = 'body', ink = 'text', align, zoom, style, ...rest }: TextProps) {
   const type = useTypeStyle(variant, zoom);
   const color = useInk(ink);
+  const alert = rest.role === 'alert' ? rest.children : null;
+
+  // On a phone the role alone says nothing until the text is touched.
+  useEffect(() => {
+    if (typeof alert === 'string') AccessibilityInfo.announceForAccessibility(alert);
+  }, [alert]);
+
   return (
     <NativeText
       allowFontScaling={false}
+      // React Native reads `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={rest['aria-live']}
       style={[type, { color, textAlign: align }, style]}
       {...rest}
     />

@@ -33,7 +33,7 @@ export function TextField({ label, error, style, ...rest }: TextFieldProps) {
         {...rest}
       />
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="label" ink="error">
+        <Text role="alert" variant="label" ink="error">
           {error}
         </Text>
       )}
