@@ -1,3 +1,4 @@
+import type { Media } from '../../utils/media/media';
 import { createAudio } from '../audio';
 import { createHttpBackend } from '../http/backend';
 import type { Services } from '../services';
@@ -11,7 +12,6 @@ import { phoneHaptics } from './haptics';
 import { phoneLinks } from './links';
 import { phoneLocation } from './location';
 import { phoneMap } from './map';
-import { bundledMedia } from './media';
 import { createPhoneNetwork } from './network';
 import { createPhoneNotifications } from './notifications';
 import { bundledOperator } from './operator';
@@ -19,7 +19,8 @@ import { createPhoneRecorder } from './recorder';
 import { createPhoneSpeaker } from './speaker';
 import { connectSqlite } from './sqlite';
 
-export function createPhoneServices(): Services {
+/** The media is handed in, because only Metro can list a folder. */
+export function createPhoneServices(media: Media): Services {
   const operator = bundledOperator();
   const audioSession = createAudioSession();
   return {
@@ -35,7 +36,7 @@ export function createPhoneServices(): Services {
     links: phoneLinks,
     location: phoneLocation,
     map: phoneMap,
-    media: bundledMedia(),
+    media,
     network: createPhoneNetwork(),
     notifications: createPhoneNotifications(),
     operator,
