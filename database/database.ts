@@ -27,7 +27,8 @@ export function queuedDatabase(connection: SqlConnection): Database {
           await work(connection);
           await connection.exec('COMMIT');
         } catch (error) {
-          await connection.exec('ROLLBACK');
+          // On a full disk SQLite may have rolled back already, and a second try would hide the cause.
+          await connection.exec('ROLLBACK').catch(() => undefined);
           throw error;
         }
       }),

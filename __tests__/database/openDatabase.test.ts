@@ -35,3 +35,12 @@ test('a transaction that fails does not undo one that overlaps it', async () => 
   ]);
   expect(await gifts()).toEqual([{ name: 'hurma' }, { name: 'tesbih' }]);
 });
+
+test('a transaction that SQLite rolls back by itself fails with its own cause', async () => {
+  const database = await openDatabase(connection, [FIRST]);
+  await database.exec('PRAGMA max_page_count = 2');
+  const tooLarge = database.transaction((sql) =>
+    sql.run('INSERT INTO gifts VALUES (?)', ['a'.repeat(50_000)]),
+  );
+  await expect(tooLarge).rejects.toThrow('disk is full');
+});
