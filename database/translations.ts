@@ -10,13 +10,17 @@ export function loadTranslations(database: Database): Promise<Translation[]> {
   );
 }
 
-export function insertTranslation(database: Database, translation: Translation): Promise<void> {
-  const { id, srcLang, tgtLang, srcText, tgtText, createdAt } = translation;
-  return database.run(
-    `INSERT INTO translations (id, src_lang, tgt_lang, src_text, tgt_text, created_at)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [id, srcLang, tgtLang, srcText, tgtText, createdAt],
-  );
+/** All of them or none. One that is already on the disk stays as it is. */
+export function saveTranslations(database: Database, oldestFirst: Translation[]): Promise<void> {
+  return database.transaction(async (sql) => {
+    for (const { id, srcLang, tgtLang, srcText, tgtText, createdAt } of oldestFirst) {
+      await sql.run(
+        `INSERT OR IGNORE INTO translations (id, src_lang, tgt_lang, src_text, tgt_text, created_at)
+         VALUES (?, ?, ?, ?, ?, ?)`,
+        [id, srcLang, tgtLang, srcText, tgtText, createdAt],
+      );
+    }
+  });
 }
 
 export function deleteTranslations(database: Database): Promise<void> {

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import {
   deleteTranslations,
-  insertTranslation,
   loadTranslations,
+  saveTranslations,
 } from '../../database/translations';
 import type { Translation } from '../../utils/translate/translation';
 import type { StoreDeps } from '../storeDeps';
@@ -10,7 +10,7 @@ import type { StoreDeps } from '../storeDeps';
 type Transcript = {
   /** Newest first. Null until it is loaded. */
   translations: Translation[] | null;
-  /** Whether the newest one could not be written. It is shown all the same. */
+  /** Whether the disk lacks any. They are shown all the same, and saved with the next one. */
   unsaved: boolean;
 };
 
@@ -23,10 +23,10 @@ export function createTranscriptStore({ database }: StoreDeps) {
   }
 
   function add(translation: Translation) {
-    store.setState(({ translations }) => ({
-      translations: [translation, ...(translations ?? [])],
-    }));
-    insertTranslation(database, translation).then(
+    const translations = [translation, ...(store.getState().translations ?? [])];
+    const toSave = store.getState().unsaved ? [...translations].reverse() : [translation];
+    store.setState({ translations });
+    saveTranslations(database, toSave).then(
       () => store.setState({ unsaved: false }),
       () => store.setState({ unsaved: true }),
     );
