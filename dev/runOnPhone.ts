@@ -31,6 +31,8 @@ runCommand(() => {
 
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
     stdio: ['ignore', 'inherit', 'inherit'],
+    // Left to itself the server listens on loopback, which no phone can reach.
+    env: { ...process.env, HOST: host },
   });
   try {
     expo(`run:${platform}`, ...options);
