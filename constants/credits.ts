@@ -7,7 +7,7 @@ export const SOURCES = [
   { work: 'quranMeaning', by: meaning.credit, url: undefined },
   {
     work: 'surahNames',
-    by: 'quran-json, Risan Bagja Pradana · CC BY 4.0',
+    by: 'quran-json, Risan Bagja Pradana · CC BY-SA 4.0',
     url: 'https://github.com/risan/quran-json',
   },
   {
