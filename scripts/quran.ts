@@ -1,12 +1,14 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseArgs } from 'node:util';
 import { parseMeaningFile, verseKey } from './quran/meaningFile';
 import { readSources } from './quran/sources';
 import { runCommand } from './support/runCommand';
+import { readArguments } from './support/readArguments';
+import { readText } from './support/readText';
 
 const FOLDER = join(__dirname, '../assets/quran');
 const DIYANET = 'Diyanet İşleri Başkanlığı';
+const USAGE = 'Usage: npm run quran -- --meaning <file> --credit "<translator and source>"';
 
 /** One item a line, so that a change shows in a diff. */
 function jsonList(items: object[]): string {
@@ -18,17 +20,13 @@ function write(name: string, content: string) {
 }
 
 runCommand(() => {
-  const { meaning: file, credit } = parseArgs({
-    options: { meaning: { type: 'string' }, credit: { type: 'string' } },
-  }).values;
-  if (!file !== !credit?.trim()) {
-    throw new Error('Give both or neither: --meaning <file> --credit "<translator and source>".');
-  }
+  const options = readArguments(process.argv.slice(2), ['meaning', 'credit'], USAGE);
+  const file = options.meaning;
+  const credit = options.credit?.trim();
+  if (Boolean(file) !== Boolean(credit)) throw new Error(`Give both options or neither.\n${USAGE}`);
 
   const { arabic, surahs, diyanet } = readSources();
-  const meaning = file
-    ? parseMeaningFile(readFileSync(file, 'utf8'), [...diyanet.keys()])
-    : diyanet;
+  const meaning = file ? parseMeaningFile(readText(file), [...diyanet.keys()]) : diyanet;
 
   mkdirSync(FOLDER, { recursive: true });
   for (const { number } of surahs) {
@@ -42,7 +40,7 @@ runCommand(() => {
     write(`${number}.json`, `{"verses":${jsonList(verses)}}`);
   }
   write('surahs.json', jsonList(surahs));
-  write('meaning.json', JSON.stringify({ credit: credit?.trim() ?? DIYANET }));
+  write('meaning.json', JSON.stringify({ credit: credit ?? DIYANET }));
 
   // Metro bundles only the files that a `require` names in full.
   const loaders = surahs.map(({ number }) => `  (): unknown => require('./${number}.json'),`);

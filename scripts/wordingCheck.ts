@@ -1,5 +1,5 @@
 import { checkGuide } from './content/guide';
-import { readJson } from './content/readJson';
+import { readJson } from './support/readJson';
 import { hadithsSchema, wordingMistakes } from './content/wording';
 import { runCommand } from './support/runCommand';
 

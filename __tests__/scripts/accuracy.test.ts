@@ -1,21 +1,16 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readPublishedTables } from '../../scripts/accuracy/publishedTables';
 import { plainAdhan, refik, score } from '../../scripts/accuracy/score';
 import { missedTargets } from '../../scripts/accuracy/targets';
+import { scratchFolder } from '../support/scratch';
 
 const MEDINA = { file: 'medina.csv', group: 'hejaz', lat: 24.54, lon: 39.63, zone: 'Asia/Riyadh' };
 const TABLE =
   'date,imsak,sunrise,dhuhr,asr,maghrib,isha\n2027-02-11,05:39,06:58,12:36,15:50,18:14,20:14\n';
 
-let folder;
-beforeEach(() => {
-  folder = mkdtempSync(join(tmpdir(), 'tables-'));
-});
-afterEach(() => rmSync(folder, { recursive: true }));
-
 function read(table, entry = MEDINA) {
+  const folder = scratchFolder();
   writeFileSync(join(folder, 'index.json'), JSON.stringify([entry]));
   writeFileSync(join(folder, MEDINA.file), table);
   return readPublishedTables(folder);
@@ -45,19 +40,28 @@ test.each([
     'a bad time',
     TABLE.replace('15:50', '15.50'),
     MEDINA,
-    'medina.csv, row 1, asr: expected a time',
+    'medina.csv: row 1 > asr: expected a time',
   ],
   ['a table with semicolons', TABLE.replaceAll(',', ';'), MEDINA, 'with commas and no quotes'],
   ['an empty table', TABLE.split('\n')[0], MEDINA, 'medina.csv: it has no rows'],
-  ['a missing table', TABLE, { ...MEDINA, file: 'gone.csv' }, 'gone.csv does not exist'],
-  ['an entry with no latitude', TABLE, { ...MEDINA, lat: undefined }, 'index.json, row 1, lat'],
+  ['a missing table', TABLE, { ...MEDINA, file: 'gone.csv' }, 'gone.csv: there is no such file'],
+  [
+    'an entry with no latitude',
+    TABLE,
+    { ...MEDINA, lat: undefined },
+    'index.json: entry 1 > lat: is missing',
+  ],
 ])('%s is reported with its place', (_fault, table, entry, message) => {
   expect(() => read(table, entry)).toThrow(message);
 });
 
-test('a score on its target passes, and each one beyond it is named', () => {
-  const onTarget = { times: 100, exact: 98, withinAMinute: 100, worst: 1 };
+const onTarget = { times: 100, exact: 98, withinAMinute: 100, worst: 1 };
+
+test('a score on its target passes', () => {
   expect(missedTargets('turkey', onTarget)).toEqual([]);
+});
+
+test('each target that a score misses is named', () => {
   expect(missedTargets('turkey', { ...onTarget, exact: 97.9, worst: 2 })).toEqual([
     'turkey: under 98% of the times are exact.',
     'turkey: a time is more than 1 min out.',

@@ -1,10 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { PRAYERS } from '../../constants/prayers';
 import { byPrayer } from '../../utils/prayer/dayMinutes';
 import { namedZone } from '../../utils/time/zone';
 import { readCsv } from '../support/readCsv';
+import { readJson } from '../support/readJson';
+import { ContentError } from '../support/readText';
 
 const entrySchema = z.object({
   file: z.string(),
@@ -21,38 +22,24 @@ const rowSchema = z.object({
 
 export type PublishedTable = z.output<typeof entrySchema> & { rows: z.output<typeof rowSchema>[] };
 
-function readJson(path: string): unknown {
-  try {
-    return JSON.parse(new TextDecoder().decode(readFileSync(path)));
-  } catch (error) {
-    throw new Error(`${path} is not JSON. ${String(error)}`, { cause: error });
-  }
-}
+function readRows(file: string): PublishedTable['rows'] {
+  const rows = readCsv(file, ['date', ...PRAYERS]);
+  if (rows.length === 0) throw new ContentError(file, ['it has no rows']);
 
-function readTimes(path: string): unknown {
-  return readCsv(path, ['date', ...PRAYERS]);
-}
-
-function readList<Item>(
-  path: string,
-  read: (path: string) => unknown,
-  item: z.ZodType<Item>,
-): Item[] {
-  if (!existsSync(path)) throw new Error(`${path} does not exist.`);
-  const list = z.array(item).min(1, 'it has no rows').safeParse(read(path));
-  if (list.success) return list.data;
-
-  const [firstProblem] = list.error.issues.map(({ path: [row, field], message }) =>
-    typeof row === 'number'
-      ? `${path}, row ${row + 1}, ${String(field)}: ${message}`
-      : `${path}: ${message}`,
-  );
-  throw new Error(firstProblem);
+  return rows.map((row, index) => {
+    const { data, error } = rowSchema.safeParse(row);
+    if (data) return data;
+    const mistakes = error.issues.map(
+      ({ path, message }) => `row ${index + 1} > ${path.join()}: ${message}`,
+    );
+    throw new ContentError(file, mistakes);
+  });
 }
 
 export function readPublishedTables(folder: string): PublishedTable[] {
-  return readList(join(folder, 'index.json'), readJson, entrySchema).map((entry) => ({
-    ...entry,
-    rows: readList(join(folder, entry.file), readTimes, rowSchema),
-  }));
+  const index = readJson(
+    join(folder, 'index.json'),
+    z.array(entrySchema).min(1, 'it lists no table'),
+  );
+  return index.map((entry) => ({ ...entry, rows: readRows(join(folder, entry.file)) }));
 }

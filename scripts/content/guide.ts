@@ -8,7 +8,8 @@ import {
   stepsSchema,
   supplicationsSchema,
 } from './guideSchemas';
-import { ContentError, readJson } from './readJson';
+import { readJson } from '../support/readJson';
+import { ContentError } from '../support/readText';
 
 // The files that `bundledGuide` loads. A step in any other file would never reach the app.
 const STEP_FILES = ['arafat-and-muzdalifah', 'hajj-in-mecca', 'ihram', 'journey', 'mina', 'umrah'];

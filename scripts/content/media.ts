@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { text, words } from './fields';
 import { checkPlaces } from './places';
-import { ContentError, readJson } from './readJson';
+import { readJson } from '../support/readJson';
+import { ContentError } from '../support/readText';
 
 export const MEDIA_LIST = 'content/media.json';
 

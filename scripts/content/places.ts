@@ -8,7 +8,8 @@ import {
   type HolyPlaceEntry,
 } from '../../utils/holyPlaces/holyPlace';
 import { id, text, words } from './fields';
-import { ContentError, readJson } from './readJson';
+import { readJson } from '../support/readJson';
+import { ContentError } from '../support/readText';
 
 /** Takes in day trips such as Taif and Badr, and still catches swapped or misplaced figures. */
 const FARTHEST_KM = 150;

@@ -2,7 +2,10 @@ import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/
 import { z } from 'zod';
 import type { Operator } from '../../services/operator';
 
-const text = z.string().trim().min(1, { error: 'is empty', abort: true });
+const text = z
+  .string({ error: ({ input }) => (input === undefined ? 'is missing' : 'must be text in quotes') })
+  .trim()
+  .min(1, { error: 'is empty', abort: true });
 
 /** A number with no country code belongs to the first of these countries in which it is valid. */
 function phoneNumber(...countries: CountryCode[]) {
@@ -20,9 +23,13 @@ function phoneNumber(...countries: CountryCode[]) {
     .transform(international);
 }
 
+function isBlank(typed: unknown): boolean {
+  return typed === null || (typeof typed === 'string' && typed.trim() === '');
+}
+
 const address = text
   .pipe(z.url({ protocol: /^https?$/, error: 'must be an address that starts with https://' }))
-  .transform((url) => url.replace(/\/+$/, ''));
+  .transform((url) => new URL(url).href.replace(/\/+$/, ''));
 
 /** What both stores accept: Apple allows no underscore, and Google no dash. */
 const APP_ID = /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i;
@@ -38,7 +45,7 @@ export const operatorSchema = z.strictObject({
   phone: phoneNumber('TR'),
   email: text.pipe(z.email('is not an e-mail address')),
   dutyPhone: z.preprocess(
-    (typed) => (typed === '' || typed === null ? undefined : typed),
+    (typed) => (isBlank(typed) ? undefined : typed),
     phoneNumber('SA', 'TR').optional(),
   ),
   apiUrl: address,

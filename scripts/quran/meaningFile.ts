@@ -17,7 +17,6 @@ export function parseMeaningFile(content: string, verseKeys: string[]): Meaning 
     const line = untrimmed.replace(/[|\s]+$/, '').trim();
     if (line === '' || line.startsWith('#')) return;
     const fault = (cause: string) => new Error(`Line ${index + 1} ${cause}.`);
-    if (/[\0\ufffd]/.test(line)) throw fault('is not UTF-8. Save the file as UTF-8');
 
     const [, surah, verse, text] = LINE.exec(line) ?? [];
     if (!text) throw fault(`is not surah|verse|text: "${line.slice(0, 40)}"`);

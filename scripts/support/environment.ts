@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { readText } from './readText';
 
 export type Environment = Record<string, string | undefined>;
 
-/** The settings as a build sees them: the shell's, and then those in .env. */
-export function loadEnvironment(): Environment {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-  return process.env;
+/** The settings as a build sees them: those in the file, unless the shell has its own. */
+export function loadEnvironment(file = '.env'): Environment {
+  return { ...parseEnv(existsSync(file) ? readText(file) : ''), ...process.env };
 }

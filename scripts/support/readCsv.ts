@@ -1,11 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { readText } from './readText';
 
 /** The named columns of each row, for tables whose cells hold no commas or quotes. */
 export function readCsv<Column extends string>(
   path: string,
   columns: readonly Column[],
 ): Record<Column, string>[] {
-  const [header = [], ...rows] = readFileSync(path, 'utf8')
+  const [header = [], ...rows] = readText(path)
     .split(/[\r\n]/)
     .map((line) => line.split(',').map((cell) => cell.trim()))
     .filter((cells) => cells.some(Boolean));

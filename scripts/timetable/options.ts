@@ -1,7 +1,7 @@
-import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { DEFAULT_PRAYER_SETTINGS, METHODS } from '../../utils/prayer/settings';
+import { ASR_SCHOOLS, DEFAULT_PRAYER_SETTINGS, METHODS } from '../../utils/prayer/settings';
 import { namedZone } from '../../utils/time/zone';
+import { readArguments } from '../support/readArguments';
 
 const USAGE = `Usage: npm run --silent timetable -- --at=41.01,28.98 --zone Europe/Istanbul --from 2027-02-01 --days 28
 Optional: --method ${METHODS.join('|')}
@@ -44,19 +44,13 @@ const optionsSchema = z.object({
   method: z
     .enum(METHODS, 'must be one of the methods below')
     .default(DEFAULT_PRAYER_SETTINGS.method),
-  asr: z
-    .enum(['standard', 'hanafi'], 'must be standard or hanafi')
-    .default(DEFAULT_PRAYER_SETTINGS.asrSchool),
+  asr: z.enum(ASR_SCHOOLS, 'must be standard or hanafi').default(DEFAULT_PRAYER_SETTINGS.asrSchool),
 });
 
 export type TimetableOptions = z.output<typeof optionsSchema>;
 
 export function readOptions(args: string[]): TimetableOptions {
-  const text = { type: 'string' } as const;
-  const { values } = parseArgs({
-    args,
-    options: { at: text, zone: text, from: text, days: text, method: text, asr: text },
-  });
+  const values = readArguments(args, Object.keys(optionsSchema.shape), USAGE);
   const options = optionsSchema.safeParse(values);
   if (options.success) return options.data;
 

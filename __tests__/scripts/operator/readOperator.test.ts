@@ -1,8 +1,8 @@
-import sample from '../../dev/operator.json';
-import { TEST_CODE } from '../../dev/testCode';
-import { readOperator } from '../../scripts/operator/readOperator';
-import { checkValue } from '../../utils/access/knownCodes';
-import { writeOperatorFile } from '../support/operatorFile';
+import sample from '../../../dev/operator.json';
+import { TEST_CODE } from '../../../dev/testCode';
+import { readOperator } from '../../../scripts/operator/readOperator';
+import { checkValue } from '../../../utils/access/knownCodes';
+import { writeOperatorFile } from '../../support/operatorFile';
 
 const read = (...file) => readOperator({ OPERATOR_FILE: writeOperatorFile(...file) });
 const readForStore = (changes) =>
@@ -24,6 +24,7 @@ test.each([
   ['053 123 4567', '+966 53 123 4567'],
   ['0532 123 45 67', '+90 532 123 45 67'],
   ['', undefined],
+  [' ', undefined],
 ])('the duty number "%s" is stored as %s', (dutyPhone, stored) => {
   expect(read({ dutyPhone }).dutyPhone).toBe(stored);
 });
@@ -39,6 +40,7 @@ test('a file saved on Windows reads the same', () => {
 test.each([
   [{ whatsapp: undefined }, 'whatsapp: is missing'],
   [{ name: ' ' }, 'name: is empty'],
+  [{ phone: 5321234567 }, 'phone: must be text in quotes'],
   [{ phone: '0532 123 45' }, 'phone: "0532 123 45" is not a whole phone number'],
   [{ email: 'bilgi' }, 'email: is not an e-mail address'],
   [{ apiUrl: 'api.acente.test' }, 'apiUrl: must be an address'],
@@ -59,6 +61,12 @@ test('the sample is already in the form that a build stores', () => {
 describe('a store build', () => {
   test("takes an operator's own file", () => {
     expect(readForStore({}).name).toBe('Çağrı Turizm');
+  });
+
+  test('takes an address that was typed in capitals', () => {
+    expect(readForStore({ apiUrl: 'HTTPS://API.acente.test' }).apiUrl).toBe(
+      'https://api.acente.test',
+    );
   });
 
   test.each([

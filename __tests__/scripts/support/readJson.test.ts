@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readJson } from '../../../scripts/content/readJson';
+import { readJson } from '../../../scripts/support/readJson';
 import { scratchFile } from '../../support/scratch';
 
 const schema = z.array(z.strictObject({ id: z.string().optional(), title: z.string() }));
@@ -18,14 +18,30 @@ test.each([
   expect(() => read(bytes)).toThrow('steps.json: it is not saved as UTF-8');
 });
 
-test('a missing comma is reported with its line', () => {
-  expect(() => read('[\n{ "title": "a" }\n{ "title": "b" }\n]')).toThrow(
-    'not valid JSON on line 3',
-  );
+test.each([
+  ['a missing comma', '{ "title": "a" }\n{ "title": "b" }', 'line 3: a comma'],
+  [
+    'a comma after the last entry',
+    '{ "title": "a" },',
+    'line 2: the last entry must have no comma',
+  ],
+  [
+    'a comma after the last field',
+    '{ "title": "a",\n}',
+    'line 2: the last entry must have no comma',
+  ],
+  ['a text in curly quotes', '{ "title": “a” }', 'line 2: a text goes between straight quotes'],
+  ['a straight quote inside a text', '{ "title": "a "b" c" }', 'line 2: a text goes between'],
+  ['a line break inside a text', '{ "title": "a\nb" }', 'line 2: a text has no closing quote'],
+  ['a Windows path', '{ "title": "C:\\ezan.mp3" }', 'line 2: a \\ inside a text'],
+  ['a decimal comma', '{ "title": 21,42 }', 'line 2: a name in quotes is missing, or a number'],
+  ['a repeated field', '{ "title": "a",\n"title": "b" }', 'line 3: "title" is given a second time'],
+])('%s is reported with its line and cause', (_slip, entries, message) => {
+  expect(() => read(`[\n${entries}\n]`)).toThrow(`steps.json: it is not valid JSON on ${message}`);
 });
 
-test('a comma after the last entry is reported with its line', () => {
-  expect(() => read('[\n{ "title": "a" },\n]')).toThrow('not valid JSON on line 2');
+test('an empty file is called empty', () => {
+  expect(() => read('\r\n')).toThrow('steps.json: it is empty');
 });
 
 test('a mistake names the file, the entry and the field', () => {

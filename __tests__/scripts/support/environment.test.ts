@@ -1,0 +1,15 @@
+import { loadEnvironment } from '../../../scripts/support/environment';
+import { scratchFile } from '../../support/scratch';
+
+const SAVED_ON_WINDOWS = '\uFEFFAPPLE_TEAM_ID=TEAM123456\r\nBUILD_NUMBER=7\r\n';
+const load = (contents) => loadEnvironment(scratchFile('.env', contents));
+
+test('a byte-order mark does not hide the first setting', () => {
+  expect(load(SAVED_ON_WINDOWS).APPLE_TEAM_ID).toBe('TEAM123456');
+});
+
+test('a file in UTF-16, as PowerShell writes one, is refused with how to save it', () => {
+  expect(() => load(Buffer.from(SAVED_ON_WINDOWS, 'utf16le'))).toThrow(
+    '.env: it is not saved as UTF-8',
+  );
+});
