@@ -54,6 +54,11 @@ test('with no file, the message says what to provide', () => {
   expect(() => readOperator({})).toThrow('Set OPERATOR_FILE');
 });
 
+test('a misspelt APP_ENV is named, and not taken for a development build', () => {
+  const env = { OPERATOR_FILE: 'dev/operator.json', APP_ENV: 'Production' };
+  expect(() => readOperator(env)).toThrow(/APP_ENV must be .* not "Production"/);
+});
+
 test('the sample is already in the form that a build stores', () => {
   expect(readOperator({ OPERATOR_FILE: 'dev/operator.json' })).toEqual(sample);
 });
