@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { followLink, openPageWorld } from './page';
 import { HeadsUp } from './panel/HeadsUp';
+import { OtherApp } from './panel/OtherApp';
 import { Panel } from './panel/Panel';
 import { createPreviewServices } from './previewServices';
 import './preview.css';
@@ -19,6 +20,7 @@ createRoot(aside).render(
   <>
     <Panel world={world} services={services} />
     <HeadsUp services={services} />
+    <OtherApp services={services} />
   </>,
 );
 

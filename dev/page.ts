@@ -15,6 +15,10 @@ export function openPageWorld(): World {
   );
   world.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
   world.setState({ active: true, ...knobs });
+  // The browser's own offline switch is the pretend phone's flight mode too.
+  for (const change of ['online', 'offline']) {
+    addEventListener(change, () => world.setState({ online: navigator.onLine }));
+  }
   return world;
 }
 

@@ -13,6 +13,9 @@ const HOTELS: FoundPlace[] = [
   { name: 'Örnek Otel Merkeziye', address: 'Merkeziye, Medine', lat: 24.472, lon: 39.608 },
   { name: 'Sample Hotel Aziziyah', address: 'Aziziyah, Mecca', lat: 21.416, lon: 39.86 },
   { name: 'Sample Hotel Quba', address: 'Quba Road, Medina', lat: 24.461, lon: 39.611 },
+  // Within a walk of where the preview starts.
+  { name: 'Örnek Otel Beyazıt', address: 'Beyazıt, İstanbul', lat: 41.012, lon: 28.968 },
+  { name: 'Sample Hotel Sirkeci', address: 'Sirkeci, Istanbul', lat: 41.015, lon: 28.975 },
 ];
 
 const LONGEST_WALK_KM = 50;

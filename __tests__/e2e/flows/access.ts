@@ -40,13 +40,11 @@ test("the preview's panel enters the test code in one click", async ({ app, page
   await expect(app.control('Notlar')).toBeVisible();
 });
 
-test("Call opens the dialer with the operator's number", async ({ app, page }) => {
+test("Call opens the dialer with the operator's number", async ({ app }) => {
   await app.open({ guest: false });
   await app.tap('İletişim');
   await app.tap(/^Ara,/);
-  expect(await page.evaluate(() => window.preview.services.links.handovers.getState())).toEqual([
-    { to: 'link', text: 'tel:+902120000000' },
-  ]);
+  await expect(app.control('Other app')).toHaveText(/dialer.*tel:\+902120000000$/);
 });
 
 test('erasing the data locks the app again', async ({ app }) => {
