@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
 import { followLink, openApp, restart, tap } from '../support/app';
-import { tapCounter, TAWAF_PATH } from '../support/counter';
+import { readAndTap, tapCounter, TAWAF_PATH } from '../support/counter';
 
 const heading = (name) => screen.getByRole('heading', { name });
 
@@ -14,13 +14,20 @@ async function chooseHajj(type) {
 test('marking a step done leads to the next, and can be undone', async () => {
   await openApp({ path: 'guide' });
   await tap(/^İhrama hazırlık/);
-  await tap('Tamamladım');
+  await readAndTap('Tamamladım');
   expect(heading('İhram namazı')).toBeVisible();
 
   await tap('İhrama hazırlık, Önceki adım');
-  await tap('İşareti kaldır');
+  await readAndTap('İşareti kaldır');
   await tap('Geri');
   expect(screen.getByText('0 / 8 adım')).toBeVisible();
+});
+
+test('a double tap marks one step done, not the unread one after it too', async () => {
+  await openApp({ path: 'guide/umrah/road/preparation' });
+  await readAndTap('Tamamladım');
+  await tap('Tamamladım');
+  expect(heading('İhram namazı')).toBeVisible();
 });
 
 test('a step shows its ruling, time, intention, supplication, source and advice for women', async () => {
@@ -102,7 +109,7 @@ describe('a voluntary tawaf', () => {
     await tapCounter(7);
     await tap('Devam et');
     expect(heading('Tavaf namazı')).toBeVisible();
-    await tap('Tamamladım');
+    await readAndTap('Tamamladım');
     await tap(/^Nafile tavaf/);
     expect(screen.getByText('1. şavttasınız.')).toBeVisible();
   });

@@ -8,3 +8,9 @@ export async function tapCounter(times, msBetween = 60_000) {
     await tap(/^\d şavt bitti/);
   }
 }
+
+/** The buttons at the foot of a step take no tap in its first moment. */
+export async function readAndTap(name) {
+  await pass(1000);
+  await tap(name);
+}

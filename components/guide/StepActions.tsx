@@ -15,6 +15,7 @@ import {
 import type { Step } from '../../utils/guide/steps';
 import { Button } from '../ui/Button';
 import { SideBySide } from '../ui/SideBySide';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 type StepActionsProps = { steps: Step[]; step: Step };
 
@@ -36,37 +37,41 @@ export function StepActions({ steps, step }: StepActionsProps) {
 
   if (isOver(status)) {
     return (
-      <SideBySide>
-        {status === 'done' && (
+      <DoubleTapGuard>
+        <SideBySide>
+          {status === 'done' && (
+            <Button
+              kind="outline"
+              label={t('guide.step.unmark')}
+              onPress={() => guide.markDone(step.key, false)}
+            />
+          )}
           <Button
-            kind="outline"
-            label={t('guide.step.unmark')}
-            onPress={() => guide.markDone(step.key, false)}
+            label={next ? t('guide.step.carryOn') : t('guide.step.toList')}
+            onPress={() => turnTo(next)}
           />
-        )}
-        <Button
-          label={next ? t('guide.step.carryOn') : t('guide.step.toList')}
-          onPress={() => turnTo(next)}
-        />
-      </SideBySide>
+        </SideBySide>
+      </DoubleTapGuard>
     );
   }
 
   const skippable = status === 'waiting' && canSkip(step);
   return (
-    <SideBySide>
-      {skippable && (
+    <DoubleTapGuard>
+      <SideBySide>
+        {skippable && (
+          <Button
+            kind="outline"
+            label={t('guide.step.skip')}
+            onPress={() => turnTo(stepAfterSkipping(steps, step))}
+          />
+        )}
         <Button
-          kind="outline"
-          label={t('guide.step.skip')}
-          onPress={() => turnTo(stepAfterSkipping(steps, step))}
+          icon={skippable ? undefined : 'check'}
+          label={t('guide.step.markDone')}
+          onPress={() => void markDone()}
         />
-      )}
-      <Button
-        icon={skippable ? undefined : 'check'}
-        label={t('guide.step.markDone')}
-        onPress={() => void markDone()}
-      />
-    </SideBySide>
+      </SideBySide>
+    </DoubleTapGuard>
   );
 }
