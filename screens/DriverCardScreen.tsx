@@ -7,8 +7,8 @@ import { RowGroup } from '../components/ui/RowGroup';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useHotel } from '../hooks/hotel/useHotel';
+import { useDutyPhone } from '../hooks/useDutyPhone';
 import { useKeepAwake } from '../hooks/useKeepAwake';
-import { useServices } from '../hooks/useServices';
 import { useLargeText } from '../hooks/useTheme';
 import { formatCoordinates } from '../utils/geo/formatCoordinates';
 
@@ -17,10 +17,10 @@ const PLEASE_TAKE_ME = 'من فضلك، أوصلني إلى هذا الفندق'
 /** It is shown to strangers, so it leaves the room number out. */
 export function DriverCardScreen() {
   const { t } = useTranslation();
-  const { operator } = useServices();
+  const dutyPhone = useDutyPhone();
   const hotel = useHotel();
   // The driver reads the plea, so the pilgrim's large text must not let it push the name away.
-  const pleaZoom = useLargeText() ? 0.9 : 1.35;
+  const pleaZoom = useLargeText() ? 0.8 : 1.2;
   useKeepAwake();
   if (!hotel) return <NoHotel />;
 
@@ -40,7 +40,7 @@ export function DriverCardScreen() {
         </Text>
         {!!hotel.addressText && <DriverLine kind="address" value={hotel.addressText} />}
         {!!hotel.phone && <DriverLine kind="phone" value={hotel.phone} />}
-        <DriverLine kind="duty" value={operator.dutyPhone ?? operator.phone} />
+        <DriverLine kind="duty" value={dutyPhone} />
         {!!hotel.nearestGate && <DriverLine kind="gate" value={hotel.nearestGate} />}
         <DriverLine kind="position" value={formatCoordinates(hotel)} />
       </RowGroup>

@@ -117,7 +117,7 @@ describe('editing', () => {
   });
 
   test('what was typed is kept while the pin is moved', async () => {
-    await tap(/^Konum seçildi · Mekke/);
+    await tap(/^Otelin yeri: Mekke/);
     await tap(/^Haritadan seç/);
     await pinAt(175, 0);
     await tap('Kaydet');

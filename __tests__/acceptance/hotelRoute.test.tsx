@@ -110,7 +110,19 @@ test('at the door it shows the room, unless the fix is too rough to tell', async
 
   await turnKnobs(phone, { accuracyM: 10 });
   expect(screen.getByText('Otelinize vardınız')).toBeVisible();
-  expect(screen.getByText('1214')).toBeVisible();
+  expect(screen.getByText('Oda 1214')).toBeVisible();
+});
+
+test('at the door the map still draws the last steps of the route', async () => {
+  await setOut({ lat: HOTEL.lat + 0.0002, lon: HOTEL.lon });
+  expect(screen.getByText('22 m')).toBeVisible();
+  expect(screen.getByTestId('map-route')).toBeOnTheScreen();
+});
+
+test('a lost pilgrim rings the duty number in one tap', async () => {
+  const phone = await setOut({ online: false });
+  await tap(/^Acenteyi ara/);
+  expect(phone.services.links.handovers.getState()[0].text).toBe('tel:+966500000000');
 });
 
 test('with location denied, the card asks for nothing and the directions ask again', async () => {

@@ -1,16 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { type Coordinates, distanceKm } from '../../utils/geo/coordinates';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { MapCard } from '../map/MapCard';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
-import { HotelHero } from './HotelHero';
+import { DistanceHero } from './DistanceHero';
 
-type ArrivalProps = { hotel: Hotel };
+type ArrivalProps = { hotel: Hotel; from: Coordinates };
 
-export function Arrival({ hotel }: ArrivalProps) {
+/** The route's last few steps. A pilgrim who tries the button in the lobby sees these first. */
+export function Arrival({ hotel, from }: ArrivalProps) {
   const { t } = useTranslation();
+  const { name, room } = hotel;
   return (
     <>
+      <DistanceHero
+        hotelName={name}
+        km={distanceKm(from, hotel)}
+        caption={room ? `${t('hotel.room')} ${room}` : t('hotel.way.minutes', { minutes: 0 })}
+      />
       <Card aria-live="polite">
         <Row
           icon="check-circle"
@@ -18,8 +26,13 @@ export function Arrival({ hotel }: ArrivalProps) {
           subtitle={t('hotel.arrived.message')}
         />
       </Card>
-      <HotelHero hotel={hotel} />
-      <MapCard label={t('hotel.map')} around={[hotel]} pin={hotel} showsPosition />
+      <MapCard
+        label={t('hotel.way.map')}
+        around={[hotel]}
+        pin={hotel}
+        route={[from, hotel]}
+        showsPosition
+      />
     </>
   );
 }

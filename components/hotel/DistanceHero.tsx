@@ -1,20 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDistance } from '../../utils/geo/formatDistance';
-import type { WalkLeft } from '../../utils/hotel/walkLeft';
 import { Hero } from '../ui/Hero';
 import { Text } from '../ui/Text';
 
-type DistanceHeroProps = { hotelName: string; straightKm: number; walk: WalkLeft | null };
+type DistanceHeroProps = { hotelName: string; km: number; caption: string };
 
-export function DistanceHero({ hotelName, straightKm, walk }: DistanceHeroProps) {
-  const { t } = useTranslation();
+export function DistanceHero({ hotelName, km, caption }: DistanceHeroProps) {
   const language = useLanguage();
-  // A route starts and ends on the nearest street, so it can stop short of the door.
-  const km = Math.max(straightKm, walk?.km ?? 0);
-
   return (
     <Hero style={styles.hero}>
       <Text variant="strong" ink="onGradient">
@@ -25,7 +19,7 @@ export function DistanceHero({ hotelName, straightKm, walk }: DistanceHeroProps)
           {formatDistance(km, language)}
         </Text>
         <Text variant="cardTitle" ink="goldOnGradient">
-          {walk ? t('hotel.way.minutes', { minutes: walk.minutes }) : t('hotel.way.straight')}
+          {caption}
         </Text>
       </View>
     </Hero>

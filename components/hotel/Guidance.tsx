@@ -28,14 +28,17 @@ export function Guidance({ hotel, fix, walking }: GuidanceProps) {
   const [view, setView] = useState<(typeof VIEWS)[number]>('map');
   const { route, failure, askFrom } = walking;
   const canDraw = useMapAvailable() && route !== null;
+  const walk = route && walkLeft(route, fix);
+  // A route starts and ends on the nearest street, so it can stop short of the door.
+  const km = Math.max(distanceKm(fix, hotel), walk?.km ?? 0);
 
   return (
     <>
       <FarHotelBanner from={fix} hotel={hotel} />
       <DistanceHero
         hotelName={hotel.name}
-        straightKm={distanceKm(fix, hotel)}
-        walk={route && walkLeft(route, fix)}
+        km={km}
+        caption={walk ? t('hotel.way.minutes', { minutes: walk.minutes }) : t('hotel.way.straight')}
       />
       <RoughFixBanner fix={fix} />
       {canDraw && (

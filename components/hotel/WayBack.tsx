@@ -5,6 +5,7 @@ import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useOpenDirections } from '../../hooks/useOpenLink';
 import type { Hotel } from '../../utils/hotel/hotel';
 import { hasArrived } from '../../utils/hotel/wayBack';
+import { DutyCallRow } from '../contact/DutyCallRow';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
@@ -28,9 +29,10 @@ export function WayBack({ hotel }: WayBackProps) {
     <>
       {!fix && <NoFix position={position} />}
       {fix && !arrived && <Guidance hotel={hotel} fix={fix} walking={walking} />}
-      {arrived && <Arrival hotel={hotel} />}
+      {arrived && <Arrival hotel={hotel} from={fix} />}
       <RowGroup>
         <DriverCardRow />
+        {!arrived && <DutyCallRow />}
         <Row
           icon="directions"
           title={t('hotel.way.openMaps')}

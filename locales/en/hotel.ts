@@ -76,7 +76,7 @@ export const hotel: typeof turkish = {
   },
   form: {
     title: 'Hotel details',
-    spotIn: 'Position set · {{city}}',
+    spotIn: 'Location: {{city}}',
     changeSpot: 'Tap to change it',
     whereIsIt: 'Where is your hotel?',
     noSpot: 'Choose where the hotel is.',

@@ -11,7 +11,7 @@ export const hotel = {
   itIsHere: 'Otelim burada',
   empty: {
     title: 'Otelinizi kaydedin',
-    message: 'Bir kez kaydedin; internet olmasa da dönüş yolunu tek dokunuşla bulun.',
+    message: 'İnternet olmasa da dönüş yolunu bulun.',
   },
   sources: {
     here: { title: 'Şu an oteldeyim', hint: 'İnternet gerekmez' },
@@ -72,7 +72,7 @@ export const hotel = {
   },
   form: {
     title: 'Otel bilgileri',
-    spotIn: 'Konum seçildi · {{city}}',
+    spotIn: 'Otelin yeri: {{city}}',
     changeSpot: 'Değiştirmek için dokunun',
     whereIsIt: 'Oteliniz nerede?',
     noSpot: 'Otelin yerini seçin.',

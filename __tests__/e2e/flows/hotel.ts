@@ -27,6 +27,23 @@ test('a pin saved as "Hotel A" gives the card, and "Take me there" opens a route
   await expect(app.text(/^Kuzeybatı · 3\d\d°$/)).toBeVisible();
 });
 
+test('a hotel saved where the pilgrim stands gets its route as they walk away', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await app.open({ path: 'hotel' });
+  await app.tap(/^Şu an oteldeyim/);
+  await app.tap('Otelim burada');
+  await app.type('Otelin adı', 'Hotel A');
+  await app.tap('Kaydet');
+  await app.tap('Beni otele götür');
+  await expect(app.text('Yürüyerek 0 dk')).toBeVisible();
+
+  await app.tap('Walk 600 m away');
+  await expect(app.text('Yürüyerek 10 dk')).toBeVisible();
+});
+
 test('a deleted hotel leaves the empty state', async ({ app }) => {
   await app.open({ at: 'mecca', path: 'hotel' });
   await saveHotel({ app, t });
