@@ -1,3 +1,11 @@
+export type Phrase = {
+  tr: string;
+  en: string;
+  ar: string;
+  /** What "this" in the phrase means. It is shown with the phrase. */
+  pointsTo?: 'dutyPhone' | 'hotel';
+};
+
 /** Simple standard Arabic, addressed to a man, in words that a speaker of either sex can use. */
 export const PHRASES = {
   lost: [
@@ -11,6 +19,7 @@ export const PHRASES = {
       tr: 'Lütfen bu numarayı arayın.',
       en: 'Please call this number.',
       ar: 'اتصل بهذا الرقم من فضلك.',
+      pointsTo: 'dutyPhone',
     },
     { tr: "Harem'e nasıl giderim?", en: 'How do I get to the Haram?', ar: 'كيف أذهب إلى الحرم؟' },
     { tr: 'Tuvalet nerede?', en: 'Where is the toilet?', ar: 'أين دورة المياه؟' },
@@ -37,6 +46,7 @@ export const PHRASES = {
       tr: 'Lütfen beni bu otele götürün.',
       en: 'Please take me to this hotel.',
       ar: 'خذني إلى هذا الفندق من فضلك.',
+      pointsTo: 'hotel',
     },
     {
       tr: "Harem'e gitmek istiyorum.",
@@ -57,6 +67,6 @@ export const PHRASES = {
       ar: 'شكرًا، جزاك الله خيرًا.',
     },
   ],
-} as const;
+} satisfies Record<string, Phrase[]>;
 
 export const PHRASE_TOPICS = Object.keys(PHRASES) as (keyof typeof PHRASES)[];

@@ -7,6 +7,7 @@ import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Divider } from '../components/ui/Divider';
 import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
 import { useInterpreterScreen } from '../hooks/translate/useInterpreterScreen';
 import { useReadAloud } from '../hooks/translate/useReadAloud';
 import { useOnline } from '../hooks/useOnline';
@@ -17,11 +18,11 @@ import type { Utterance } from '../utils/translate/translation';
 const SENTENCE_LENGTH = 80;
 const CROWDED_ZOOM = 0.7;
 
-type LargeTranslationScreenProps = StaticScreenProps<Utterance>;
+type LargeTranslationScreenProps = StaticScreenProps<Utterance & { numberToCall?: string }>;
 
 /** One translation, large enough to hold out to the other person. */
 export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
-  const { srcLang, tgtLang, srcText, tgtText } = route.params;
+  const { srcLang, tgtLang, srcText, tgtText, numberToCall } = route.params;
   const { t } = useTranslation();
   const online = useOnline();
   const readAloud = useReadAloud(route.params);
@@ -39,6 +40,11 @@ export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
           <SpokenText language={tgtLang} variant="countdown" align="center" zoom={zoom}>
             {tgtText}
           </SpokenText>
+          {!!numberToCall && (
+            <Text variant="title" ink="primary" align="center">
+              {numberToCall}
+            </Text>
+          )}
         </View>
         <Divider />
         <SpokenText language={srcLang} variant="body" ink="secondary" align="center">

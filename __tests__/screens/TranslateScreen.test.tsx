@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_SENTENCE } from '../../dev/samples/speech';
 import { followLink, openApp, pass, restart, tap } from '../support/app';
+import { HOTEL, openSavedHotel } from '../support/hotel';
 import { report } from '../support/quran';
 import { pause, QUIET, speech } from '../support/speechLevels';
 import { holdAndSay, microphone, openTranslate, uploads } from '../support/translate';
@@ -17,6 +18,15 @@ test('holding the button in silence sends nothing and says so', async () => {
   await holdAndSay(phone, pause(5, QUIET));
   expect(uploads(phone)).toEqual([]);
   expect(screen.getByText(/^Konuşma duyulmadı/)).toBeOnTheScreen();
+});
+
+test('a tap that is over before the microphone opens says to hold the button', async () => {
+  await holdAndSay(await openTranslate());
+  const button = screen.getByRole('button', { name: 'Basılı tutup konuşun' });
+  fireEvent(button, 'pressIn');
+  fireEvent(button, 'pressOut');
+  await pass();
+  expect(screen.getByText(/Düğmeyi basılı tutun/)).toBeOnTheScreen();
 });
 
 test('a finger that lifted to answer the consent question opens no microphone', async () => {
@@ -91,8 +101,20 @@ test.each([
 
 test('with no connection a ready phrase can still be shown full screen', async () => {
   await openApp({ path: 'translate', online: false });
-  expect(screen.getByRole('button', { name: 'Basılı tutup konuşun' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Basılı tutup konuşun' })).toBeNull();
   await tap(/^Hazır cümleler/);
   await tap('En yakın eczane nerede?');
   expect(screen.getByText('أين أقرب صيدلية؟')).toHaveStyle({ fontSize: 50 });
+});
+
+test('the phrase that asks to call a number shows the duty number', async () => {
+  await openApp({ path: 'phrases' });
+  await tap('Lütfen bu numarayı arayın.');
+  expect(screen.getByText('+966 50 000 0000')).toBeVisible();
+});
+
+test('the phrase that asks to be taken to a hotel shows the saved one', async () => {
+  await followLink(await openSavedHotel(), 'phrases');
+  await tap('Lütfen beni bu otele götürün.');
+  expect(screen.getByText(HOTEL.name)).toBeVisible();
 });

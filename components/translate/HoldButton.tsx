@@ -9,16 +9,15 @@ import { Touchable } from '../ui/Touchable';
 /** A thumb wanders while the phone is lifted to the mouth. */
 const THUMB_DRIFT = 160;
 
-type HoldButtonProps = { disabled: boolean; onHold: () => void; onRelease: () => void };
+type HoldButtonProps = { onHold: () => void; onRelease: () => void };
 
-export function HoldButton({ disabled, onHold, onRelease }: HoldButtonProps) {
+export function HoldButton({ onHold, onRelease }: HoldButtonProps) {
   const { t } = useTranslation();
   const { primary } = usePalette();
   return (
     <Touchable
       label={t('translate.hold')}
       accessibilityHint={t('translate.modes.hold.help')}
-      disabled={disabled}
       pressRetentionOffset={THUMB_DRIFT}
       onPressIn={onHold}
       onPressOut={onRelease}

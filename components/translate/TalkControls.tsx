@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,25 +12,29 @@ import { TalkStatus } from './TalkStatus';
 
 export function TalkControls() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { interpreter, translateSettings } = useStores();
   const online = useOnline();
   const mode = useStore(translateSettings, (settings) => settings.mode);
   const phase = useStore(interpreter, (state) => state.phase);
   const { conversing, hold, release, converse } = useTalk();
 
+  if (!online && !phase) {
+    return (
+      <Button
+        icon="message-text"
+        label={t('translate.phrases.title')}
+        onPress={() => navigation.navigate('Phrases')}
+      />
+    );
+  }
+
   return (
     <>
       {phase && <TalkStatus phase={phase} />}
-      {mode === 'hold' && (
-        <HoldButton disabled={!online && !phase} onHold={() => void hold()} onRelease={release} />
-      )}
+      {mode === 'hold' && <HoldButton onHold={() => void hold()} onRelease={release} />}
       {mode === 'conversation' && !conversing && (
-        <Button
-          icon="microphone"
-          label={t('translate.start')}
-          disabled={!online}
-          onPress={() => void converse()}
-        />
+        <Button icon="microphone" label={t('translate.start')} onPress={() => void converse()} />
       )}
       {conversing && (
         <View style={styles.buttons}>

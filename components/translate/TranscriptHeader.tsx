@@ -37,12 +37,14 @@ export function TranscriptHeader() {
       {!conversing && (
         <Card style={styles.card}>
           <ModeSwitch />
-          <Row
-            icon="message-text"
-            title={t('translate.phrases.title')}
-            subtitle={t('translate.phrases.summary')}
-            onPress={() => navigation.navigate('Phrases')}
-          />
+          {online && (
+            <Row
+              icon="message-text"
+              title={t('translate.phrases.title')}
+              subtitle={t('translate.phrases.summary')}
+              onPress={() => navigation.navigate('Phrases')}
+            />
+          )}
         </Card>
       )}
     </View>

@@ -29,7 +29,9 @@ export function useTalk() {
   async function hold() {
     held.current = true;
     const stillHeld = () => held.current;
-    if ((await mayListen()) && stillHeld()) interpreter.hold();
+    if (!(await mayListen())) return;
+    if (stillHeld()) interpreter.hold();
+    else interpreter.setState({ fault: 'silence' });
   }
 
   function release() {

@@ -29,3 +29,5 @@ scene('translate-languages', { path: 'translate' }, ({ app, t }) =>
 scene('phrases', { path: 'phrases' });
 
 scene('phrase-large', { path: 'phrases' }, ({ app }) => app.tap(/^(Kayboldum|I am lost)/));
+
+scene('phrase-with-number', { path: 'phrases' }, ({ app }) => app.tap(/numarayı|this number/));
