@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { PALETTES } from '../../constants/palettes';
-import { openApp, pass, tap, turnKnobs } from '../support/app';
+import { leaveAndReturn, openApp, pass, tap, turnKnobs } from '../support/app';
 import { redrawnBy } from '../support/redrawn';
 
 const PAST_ANY_TOAST_MS = 10_000;
@@ -45,4 +45,14 @@ test.each([
 ])('at %s in an Istanbul winter the light is %s', async (clock, light) => {
   await openApp({ now: `2027-02-02T${clock}+03:00` });
   expect(screen.getByText('İstanbul')).toHaveStyle({ color: PALETTES[light].text });
+});
+
+test.each([
+  ['the afternoon before Ramadan', '2027-02-07T17:00+03:00', 'Sıradaki vakit'],
+  ["Ramadan's first night", '2027-02-07T22:00+03:00', 'Sahurun bitmesine'],
+  ["Ramadan's last afternoon", '2027-03-08T17:00+03:00', 'İftara kalan'],
+  ['the night before the feast', '2027-03-08T22:00+03:00', 'Sıradaki vakit, yarın'],
+])('on %s (%s) the countdown is headed "%s"', async (_when, now, heading) => {
+  await leaveAndReturn(await openApp(), { now });
+  expect(screen.getByText(heading)).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { usePrayerTimes } from '../../hooks/times/usePrayerTimes';
 import { useNow } from '../../hooks/useNow';
 import type { PrayerInterval } from '../../utils/prayer/events';
+import { isRamadan } from '../../utils/prayer/hijri';
 import { dayAt } from '../../utils/time/calendarDay';
 import { formatClock, formatCountdown } from '../../utils/time/format';
 import type { Instant } from '../../utils/time/zone';
@@ -12,18 +13,26 @@ import { Hero } from '../ui/Hero';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
+function useHeading() {
+  const { interval, settings, today, zone } = usePrayerTimes();
+  const { prayer, day, at } = interval.next;
+  const fasting = isRamadan(day, settings.hijriCorrection);
+  if (fasting && prayer === 'maghrib') return 'home.untilIftar';
+  if (fasting && prayer === 'imsak') return 'home.untilSahurEnds';
+  return dayAt(at, zone) === today ? 'home.next' : 'home.nextTomorrow';
+}
+
 export function NextPrayerHero() {
   const { t } = useTranslation();
-  const { interval, today, zone } = usePrayerTimes();
+  const { interval, zone } = usePrayerTimes();
+  const heading = useHeading();
   const { prayer, at } = interval.next;
 
   return (
     <Hero>
       <View style={styles.row}>
         <View accessible style={styles.next}>
-          <Text ink="onGradient">
-            {t(dayAt(at, zone) === today ? 'home.next' : 'home.nextTomorrow')}
-          </Text>
+          <Text ink="onGradient">{t(heading)}</Text>
           <Text variant="time" ink="onGradient">
             {t(`common.prayers.${prayer}`)}{' '}
             <Text variant="time" ink="goldOnGradient">

@@ -10,6 +10,8 @@ export const home: typeof turkish = {
   },
   next: 'Next prayer',
   nextTomorrow: 'Next, tomorrow',
+  untilIftar: 'Until iftar',
+  untilSahurEnds: 'Suhoor ends in',
   timeLeft: '{{hours}} h {{minutes}} min left',
   travelTools: 'Travel',
   agencyAndApp: 'Operator and app',

@@ -14,6 +14,8 @@ export const home = {
   },
   next: 'Sıradaki vakit',
   nextTomorrow: 'Sıradaki vakit, yarın',
+  untilIftar: 'İftara kalan',
+  untilSahurEnds: 'Sahurun bitmesine',
   timeLeft: '{{hours}} saat {{minutes}} dakika kaldı',
   travelTools: 'Yolculuk',
   agencyAndApp: 'Acente ve uygulama',
