@@ -11,6 +11,7 @@ import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useGuideChoice, useRiteSteps, useStanding } from '../hooks/guide/useGuide';
+import { useLargeText } from '../hooks/useTheme';
 import { programmeOf } from '../utils/guide/steps';
 
 export function GuideScreen() {
@@ -20,10 +21,11 @@ export function GuideScreen() {
   const steps = useRiteSteps(rite);
   const standing = useStanding(steps);
   const { begun, current } = standing;
+  const carryOn = useLargeText() ? 'guide.step.carryOn' : 'guide.carryOn';
 
   const footer = current ? (
     <Button
-      label={begun ? t('guide.carryOn', { step: current.title }) : t('guide.begin')}
+      label={begun ? t(carryOn, { step: current.title }) : t('guide.begin')}
       onPress={() => navigation.navigate('GuideStep', current.address)}
     />
   ) : (

@@ -1,6 +1,7 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Reader } from '../components/quran/Reader';
+import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { LightContext } from '../contexts/themeContext';
@@ -11,6 +12,7 @@ type SurahScreenProps = StaticScreenProps<{ surah: number; verse?: number }>;
 
 export function SurahScreen({ route }: SurahScreenProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const light = useLight();
   const { surah: number, verse } = route.params;
   const surah = findSurah(number);
@@ -18,7 +20,12 @@ export function SurahScreen({ route }: SurahScreenProps) {
   if (!surah) {
     return (
       <Screen title={t('features.Quran.title')}>
-        <EmptyState title={t('quran.noMatch.title')} message={t('quran.noSuchSurah')} />
+        <EmptyState title={t('quran.noMatch.title')} message={t('quran.noSuchSurah')}>
+          <Button
+            label={t('quran.allSurahs')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Quran'))}
+          />
+        </EmptyState>
       </Screen>
     );
   }

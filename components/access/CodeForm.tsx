@@ -8,6 +8,9 @@ import { whatsAppLink } from '../../utils/contact/contactLinks';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 
+/** It can break only in the middle, as the digits do. */
+const BLANK_CODE = '••••\u00a0•••• ••••\u00a0••••';
+
 export function CodeForm(options: CodeEntryOptions) {
   const { t } = useTranslation();
   const { whatsapp } = useServices().operator;
@@ -20,7 +23,7 @@ export function CodeForm(options: CodeEntryOptions) {
     <>
       <TextField
         label={t('access.field')}
-        placeholder="•••• •••• •••• ••••"
+        placeholder={BLANK_CODE}
         variant="time"
         inputMode="numeric"
         autoComplete="off"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAsk } from '../../hooks/online/useAsk';
-import { Chips } from '../ui/Chips';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
+import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { RulingsNotice } from './RulingsNotice';
 
@@ -18,8 +18,8 @@ export function Suggestions() {
   const { t } = useTranslation();
   const ask = useAsk();
   const questions = TOPICS.map(({ topic, icon }) => {
-    const label = t(`assistant.suggestions.${topic}`);
-    return { label, icon, onPress: () => ask(label) };
+    const question = t(`assistant.suggestions.${topic}`);
+    return <Row key={topic} icon={icon} title={question} onPress={() => ask(question)} />;
   });
 
   return (
@@ -28,9 +28,7 @@ export function Suggestions() {
         <Divider />
         <RulingsNotice />
       </EmptyState>
-      <RowGroup title={t('assistant.suggested')}>
-        <Chips chips={questions} />
-      </RowGroup>
+      <RowGroup title={t('assistant.suggested')}>{questions}</RowGroup>
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { NOTE_STARTERS } from '../../constants/noteStarters';
 import { useNewNote } from '../../hooks/notes/useNewNote';
 import type { Note } from '../../utils/notes/note';
-import { Chips } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -13,25 +12,18 @@ type NoteStartersProps = { notes: Note[] };
 export function NoteStarters({ notes }: NoteStartersProps) {
   const { t } = useTranslation();
   const newNote = useNewNote();
-  const unused = NOTE_STARTERS.map(({ name, icon }) => ({
-    icon,
-    label: t(`notes.starters.${name}`),
-    onPress: () => newNote(name),
-  })).filter(({ label }) => !notes.some(({ title }) => title === label));
+  const rows = NOTE_STARTERS.flatMap(({ name, icon }) => {
+    const title = t(`notes.starters.${name}`);
+    if (notes.some((note) => note.title === title)) return [];
+    return <Row key={name} icon={icon} title={title} onPress={() => newNote(name)} />;
+  });
 
   if (notes.length === 0) {
     return (
       <EmptyState title={t('notes.empty.title')} message={t('notes.empty.message')}>
-        {unused.map(({ label, ...row }) => (
-          <Row key={label} title={label} {...row} />
-        ))}
+        {rows}
       </EmptyState>
     );
   }
-  if (unused.length === 0) return null;
-  return (
-    <RowGroup title={t('notes.startersTitle')}>
-      <Chips chips={unused} />
-    </RowGroup>
-  );
+  return rows.length > 0 && <RowGroup title={t('notes.startersTitle')}>{rows}</RowGroup>;
 }

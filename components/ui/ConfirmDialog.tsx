@@ -11,9 +11,8 @@ export function ConfirmDialog() {
   const question = useStore(useStores().overlays, (overlays) => overlays.question);
   if (!question) return null;
 
-  return (
-    <Sheet title={question.title} onClose={() => question.answer(false)}>
-      <Text>{question.message}</Text>
+  const answers = (
+    <>
       <Button
         kind={question.destructive ? 'danger' : 'filled'}
         label={question.confirmLabel}
@@ -24,6 +23,12 @@ export function ConfirmDialog() {
         label={question.cancelLabel ?? t('common.cancel')}
         onPress={() => question.answer(false)}
       />
+    </>
+  );
+
+  return (
+    <Sheet title={question.title} onClose={() => question.answer(false)} footer={answers}>
+      <Text>{question.message}</Text>
     </Sheet>
   );
 }

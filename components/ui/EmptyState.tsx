@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { usePalette } from '../../hooks/useTheme';
+import { useLargeText, usePalette } from '../../hooks/useTheme';
 import { Skyline } from '../scenery/Skyline';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -16,14 +16,18 @@ type EmptyStateProps = {
 
 export function EmptyState({ title, message, children }: EmptyStateProps) {
   const { skyTop, skyHorizon, scene } = usePalette();
+  // At large text sizes the picture would push what to do next off a small screen.
+  const hasPicture = !useLargeText();
   return (
     <Card style={styles.card}>
-      <LinearGradient
-        colors={[skyTop, skyHorizon]}
-        style={[styles.picture, { borderColor: scene.shade }]}
-      >
-        <Skyline />
-      </LinearGradient>
+      {hasPicture && (
+        <LinearGradient
+          colors={[skyTop, skyHorizon]}
+          style={[styles.picture, { borderColor: scene.shade }]}
+        >
+          <Skyline />
+        </LinearGradient>
+      )}
       <View style={styles.content}>
         <Text role="heading" variant="time" align="center">
           {title}

@@ -41,7 +41,7 @@ export function Row({ title, subtitle, icon, iconInk, trailing, onPress }: RowPr
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, largeText && !trailing && styles.tight]}
     >
       {content}
     </Touchable>
@@ -50,5 +50,6 @@ export function Row({ title, subtitle, icon, iconInk, trailing, onPress }: RowPr
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  tight: { gap: 0 },
   words: { flex: 1 },
 });

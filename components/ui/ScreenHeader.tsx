@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE, TARGET } from '../../constants/layout';
+import { useLargeText } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -10,9 +11,11 @@ type ScreenHeaderProps = { title?: string; back: boolean; action?: ReactNode };
 
 export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
   const hasButton = back || action !== undefined;
+  // An empty side only centres the title, and large text needs its room.
+  const balanced = !useLargeText() && hasButton;
   return (
     <View style={styles.header}>
-      <View style={hasButton && styles.side}>{back && <BackButton />}</View>
+      <View style={(balanced || back) && styles.side}>{back && <BackButton />}</View>
       <View style={styles.title}>
         {title !== undefined && (
           <Text role="heading" variant="title" align="center">
@@ -20,7 +23,7 @@ export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
           </Text>
         )}
       </View>
-      <View style={hasButton && styles.side}>{action}</View>
+      <View style={(balanced || !!action) && styles.side}>{action}</View>
     </View>
   );
 }

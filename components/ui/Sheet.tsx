@@ -16,10 +16,16 @@ import { usePalette } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Stays in view under content that has to scroll. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** A panel over the screen, at the thumb's end of it. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const { card } = usePalette();
   const insets = useSafeAreaInsets();
@@ -56,6 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -76,4 +83,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: SPACE.md, padding: GUTTER, paddingTop: SPACE.xs },
+  footer: { gap: SPACE.xs, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
 });

@@ -8,7 +8,7 @@ export const notes = {
   pinned: 'Sabitlendi',
   empty: {
     title: 'Henüz notunuz yok',
-    message: 'Yeni bir not yazın veya bunlardan biriyle başlayın.',
+    message: 'Dilerseniz hazır bir notla başlayın.',
   },
   startersTitle: 'Hazır notlar',
   starters: {

@@ -19,7 +19,7 @@ export const places = {
   lastViewed: 'Son baktığınız: {{name}}',
   missing: {
     title: 'Bu mekân bulunamadı',
-    message: 'Bağlantı eskimiş olabilir. Aradığınız yeri listeden seçin.',
+    message: 'Aradığınız yeri listeden seçin.',
     action: 'Tüm mekânlar',
   },
 };

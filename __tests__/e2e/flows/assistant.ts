@@ -60,3 +60,14 @@ test('a code that the server refuses leads to the code screen and back', async (
   await app.tap('Geri');
   await expect(app.text('Tavaf kaç şavttır?')).toBeVisible();
 });
+
+test('at 200% text on a small phone, the answers to the consent question are in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open({ path: 'assistant', textScale: 2 });
+  await ask(app, 'Tavaf kaç şavttır?');
+  await expect(app.control('Kabul ediyorum')).toBeInViewport({ ratio: 1 });
+  await expect(app.control('Vazgeç')).toBeInViewport({ ratio: 1 });
+});
