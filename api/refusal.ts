@@ -32,12 +32,7 @@ export function toRefusal(error: unknown): Refusal {
   if (v.isValiError(error) || error instanceof SyntaxError) {
     return new Refusal('failed', "The provider's reply could not be read.");
   }
-  return new Refusal(
-    'failed',
-    v.is(v.object({ status: v.number() }), error)
-      ? `The provider answered ${error.status}.`
-      : 'The provider could not be reached, or broke off.',
-  );
+  return new Refusal('failed', 'The provider could not be reached, or broke off.');
 }
 
 export function readInput<Value>(shape: v.GenericSchema<unknown, Value>, input: unknown): Value {

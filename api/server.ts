@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
@@ -13,10 +14,8 @@ const KEEP_ALIVE_MS = 125_000;
 
 async function start(): Promise<void> {
   const file = existsSync(SETTINGS_FILE) ? readFileSync(SETTINGS_FILE) : undefined;
-  const environment = {
-    ...parseEnv(new TextDecoder('utf-8', { fatal: true }).decode(file)),
-    ...process.env,
-  };
+  if (file && !isUtf8(file)) throw new Error('api/.env is not saved as UTF-8.');
+  const environment = { ...parseEnv(new TextDecoder().decode(file)), ...process.env };
   const { port, providers, unset, ...options } = readSettings(environment);
 
   const log = pino({ base: null, timestamp: pino.stdTimeFunctions.isoTime });

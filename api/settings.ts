@@ -1,12 +1,13 @@
+import express from 'express';
 import * as v from 'valibot';
 import { isCalendarDay } from '../utils/time/calendarDay';
 import { SPOKEN_LANGUAGES } from './contract';
 import { chatProvider } from './providers/chat';
 import { frankfurterProvider } from './providers/frankfurter';
-import type { ModelHost } from './providers/modelClient';
 import { nominatimProvider } from './providers/nominatim';
 import { osrmProvider } from './providers/osrm';
 import type { Providers } from './providers/providers';
+import type { ModelHost } from './providers/requests';
 import { speechProvider, type Voices } from './providers/speech';
 import { transcribeProvider } from './providers/transcribe';
 
@@ -26,6 +27,20 @@ const port = v.message(
   'must be a port',
 );
 const count = v.pipe(number, v.minValue(1, 'must be 1 or more'));
+
+function isProxyList(list: string): boolean {
+  try {
+    express().set('trust proxy', list);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const proxies = v.pipe(
+  v.string(),
+  v.check(isProxyList, 'must hold IP addresses or ranges, with commas between'),
+);
 
 const CODE_FORM =
   'must hold <sha256>:<YYYY-MM-DD> entries with commas between, as `npm run guest-code` prints them';
@@ -104,7 +119,7 @@ export function readSettings(environment: Environment) {
     port: read(environment, 'PORT', v.optional(port, '8080')),
     guestCodes: read(environment, 'GUEST_CODES', guestCodes),
     requestsPerMinute: read(environment, 'REQUESTS_PER_MINUTE', v.optional(count)),
-    trustedProxies: read(environment, 'TRUSTED_PROXIES', text),
+    trustedProxies: read(environment, 'TRUSTED_PROXIES', v.optional(proxies)),
     ...readProviders(environment),
   };
 }

@@ -38,6 +38,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT must be a number'],
   [{ PORT: '70000' }, 'PORT must be a port'],
   [{ REQUESTS_PER_MINUTE: '0' }, 'REQUESTS_PER_MINUTE must be 1 or more'],
+  [{ TRUSTED_PROXIES: 'nginx' }, 'TRUSTED_PROXIES must hold'],
   [{ RATES_URL: 'localhost:8000' }, 'RATES_URL must be an address'],
   [{ CHAT_URL: 'http://localhost:8000/v1' }, 'CHAT_MODEL must be set'],
 ])('%j stops the start with "%s"', (environment, message) => {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { calendarDay } from '../contract';
 import { Refusal } from '../refusal';
-import { getJson } from './getJson';
 import type { Providers } from './providers';
+import { getJson } from './requests';
 
 const quotes = v.array(
   v.object({ date: calendarDay, base: v.literal('SAR'), quote: v.string(), rate: v.number() }),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { getJson } from './getJson';
 import type { Providers } from './providers';
+import { getJson } from './requests';
 
 const degrees = v.pipe(v.string(), v.decimal(), v.transform(Number));
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { routeReply } from '../contract';
-import { getJson } from './getJson';
 import type { Providers } from './providers';
+import { getJson } from './requests';
 
 /** With no such limit, a point far from every path gets a route to somewhere else. */
 const NEAREST_PATH_M = 500;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Coordinates } from '../geo/coordinates';
 import { toWesternDigits } from '../text/digits';
+import { withoutDirectionMarks } from '../text/direction';
 import type { Instant } from '../time/zone';
 
 export const HOTEL_FIELDS = ['name', 'room', 'nearestGate', 'addressText', 'phone'] as const;
@@ -26,8 +27,6 @@ const PROBLEMS = ['missing', 'tooLong', 'notAPhone'] as const;
 
 export type HotelProblems = Partial<Record<HotelField, (typeof PROBLEMS)[number]>>;
 
-/** A number copied from a chat or an Arabic page comes wrapped in these unseen marks. */
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const PHONE_OR_NOTHING = /^(\(?\+?([\s()./\u2010-\u2015-]*\d){7,17})?$/;
 
 function textFor(field: HotelField) {
@@ -41,7 +40,7 @@ const detailsSchema = v.object({
   addressText: textFor('addressText'),
   phone: v.pipe(
     textFor('phone'),
-    v.transform((phone) => toWesternDigits(phone).replace(DIRECTION_MARKS, '').trim()),
+    v.transform((phone) => withoutDirectionMarks(toWesternDigits(phone)).trim()),
     v.regex(PHONE_OR_NOTHING, 'notAPhone'),
   ),
 });
