@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -15,16 +16,22 @@ const ICONS = {
 
 export type TabName = keyof typeof ICONS;
 
-type TabButtonProps = { name: TabName; active: boolean; onPress: () => void };
+type TabButtonProps = { name: TabName; active: boolean; onOpen: (name: TabName) => void };
 
-export function TabButton({ name, active, onPress }: TabButtonProps) {
+export const TabButton = memo(function TabButton({ name, active, onOpen }: TabButtonProps) {
   const { t } = useTranslation();
   const spring = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(active ? 1.2 : 1) }] }));
   const label = t(`home.tabs.${name}`);
   const ink = active ? 'primary' : 'secondary';
 
   return (
-    <Touchable role="tab" label={label} aria-selected={active} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={active}
+      onPress={() => onOpen(name)}
+      style={styles.tab}
+    >
       <Animated.View style={spring}>
         <Icon name={ICONS[name]} ink={ink} />
       </Animated.View>
@@ -33,7 +40,7 @@ export function TabButton({ name, active, onPress }: TabButtonProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PILL_HEIGHT, RADIUS, SHADOW, SPACE } from '../constants/layout';
 import { usePalette } from '../hooks/useTheme';
@@ -8,6 +9,7 @@ import { TabButton, type TabName } from './TabButton';
 export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
   const { page, card, border } = usePalette();
   const clear = `${page}00`;
+  const open = useCallback((name: TabName) => navigation.navigate(name), [navigation]);
 
   return (
     // What scrolls under the pill fades out, so that no half line of text shows below it.
@@ -21,7 +23,7 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps) {
             key={name}
             name={name as TabName}
             active={index === state.index}
-            onPress={() => navigation.navigate(name)}
+            onOpen={open}
           />
         ))}
       </View>

@@ -40,10 +40,7 @@ export function PrayerSettingsScreen() {
         />
       ))}
       <CalculationCard settings={draft.settings} onChange={draft.changeSettings} />
-      <LiveCountdownCard
-        value={draft.settings.liveCountdown}
-        onChange={(liveCountdown) => draft.changeSettings({ liveCountdown })}
-      />
+      <LiveCountdownCard value={draft.settings.liveCountdown} onChange={draft.changeSettings} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 type AlertBellProps = { prayer: Prayer };
 
 /** Switches a prayer's alert at once, for every day. */
-export function AlertBell({ prayer }: AlertBellProps) {
+export const AlertBell = memo(function AlertBell({ prayer }: AlertBellProps) {
   const { t } = useTranslation();
   const { alertChoices } = useStores();
   const choice = useStore(alertChoices, (choices) => choices[prayer]);
@@ -40,7 +41,7 @@ export function AlertBell({ prayer }: AlertBellProps) {
       />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bell: { alignItems: 'center', justifyContent: 'center' },

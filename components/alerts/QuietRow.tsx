@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuiet } from '../../hooks/alerts/useQuiet';
 import { QUIET_HOURS } from '../../utils/alerts/quiet';
@@ -8,7 +8,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 /** "Sessiz". It takes effect at once, because it is wanted at the mosque's door. */
-export function QuietRow() {
+export const QuietRow = memo(function QuietRow() {
   const { t } = useTranslation();
   const { notice, start, end } = useQuiet();
   const [open, setOpen] = useState(false);
@@ -43,4 +43,4 @@ export function QuietRow() {
       )}
     </>
   );
-}
+});

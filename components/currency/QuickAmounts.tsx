@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -12,30 +13,32 @@ const AMOUNTS = [5, 10, 20, 50, 100, 200, 500, 1000];
 type QuickAmountsProps = { amount: number | undefined; onChoose: (typed: string) => void };
 
 export function QuickAmounts({ amount, onChoose }: QuickAmountsProps) {
-  const language = useLanguage();
-  const { cell, primary } = usePalette();
-
   return (
     <Grid columns={useLargeText() ? 2 : 4}>
-      {AMOUNTS.map((own) => {
-        const label = formatNumber(own, language);
-        const chosen = own === amount;
-        return (
-          <Touchable
-            key={own}
-            label={label}
-            onPress={() => onChoose(String(own))}
-            style={[styles.cell, { backgroundColor: chosen ? primary : cell }]}
-          >
-            <Text variant="cardTitle" ink={chosen ? 'onPrimary' : 'text'} align="center">
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {AMOUNTS.map((own) => (
+        <Cell key={own} amount={own} chosen={own === amount} onChoose={onChoose} />
+      ))}
     </Grid>
   );
 }
+
+type CellProps = QuickAmountsProps & { amount: number; chosen: boolean };
+
+const Cell = memo(function Cell({ amount, chosen, onChoose }: CellProps) {
+  const { cell, primary } = usePalette();
+  const label = formatNumber(amount, useLanguage());
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onChoose(String(amount))}
+      style={[styles.cell, { backgroundColor: chosen ? primary : cell }]}
+    >
+      <Text variant="cardTitle" ink={chosen ? 'onPrimary' : 'text'} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   cell: { justifyContent: 'center', borderRadius: RADIUS.cell },

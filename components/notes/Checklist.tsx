@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
@@ -10,6 +11,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ChecklistRow } from './ChecklistRow';
 
+const ROWS_IN_VIEW = 12;
+
 type ChecklistProps = { draft: NoteDraft; body: string };
 
 export function Checklist({ draft, body }: ChecklistProps) {
@@ -17,6 +20,8 @@ export function Checklist({ draft, body }: ChecklistProps) {
   const { actions, focus } = useChecklist(draft);
   const { scrollRef, scrollProps, viewHeight, keepInView } = useKeepInView();
   const items = readItems(body);
+  // A long list opens with the rows that can be seen, and the rest follow.
+  const drawnRows = useDeferredValue(Infinity, ROWS_IN_VIEW);
 
   return (
     <ScrollView
@@ -26,7 +31,7 @@ export function Checklist({ draft, body }: ChecklistProps) {
       contentContainerStyle={styles.content}
       {...scrollProps}
     >
-      {items.map((item, index) => (
+      {items.slice(0, drawnRows).map((item, index) => (
         <ChecklistRow
           key={index}
           index={index}

@@ -1,13 +1,19 @@
-import { useSyncExternalStore } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Switch } from '../ui/Switch';
 
-type LiveCountdownCardProps = { value: boolean; onChange: (value: boolean) => void };
+type LiveCountdownCardProps = {
+  value: boolean;
+  onChange: (change: { liveCountdown: boolean }) => void;
+};
 
-export function LiveCountdownCard({ value, onChange }: LiveCountdownCardProps) {
+export const LiveCountdownCard = memo(function LiveCountdownCard({
+  value,
+  onChange,
+}: LiveCountdownCardProps) {
   const { t } = useTranslation();
   const { countdown, device } = useServices();
   // The system's answer can change only while the app is away.
@@ -20,8 +26,14 @@ export function LiveCountdownCard({ value, onChange }: LiveCountdownCardProps) {
         icon="timer-outline"
         title={t('countdown.title')}
         subtitle={t(`alerts.settings.countdown.${device.system}`)}
-        trailing={<Switch label={t('countdown.title')} value={value} onChange={onChange} />}
+        trailing={
+          <Switch
+            label={t('countdown.title')}
+            value={value}
+            onChange={(liveCountdown) => onChange({ liveCountdown })}
+          />
+        }
       />
     </Card>
   );
-}
+});

@@ -27,11 +27,12 @@ export function TimesTable({ days }: TimesTableProps) {
   return (
     <Card style={[styles.card, fits && styles.tight]}>
       {fits && <Heads />}
+      {/* Keyed by position, so that the next month changes words and makes no new views. */}
       {drawnDays.map((day, index) =>
         fits ? (
-          <DayLine key={day} day={day} striped={index % 2 === 1} />
+          <DayLine key={index} day={day} striped={index % 2 === 1} />
         ) : (
-          <DayBlock key={day} day={day} />
+          <DayBlock key={index} day={day} />
         ),
       )}
       <View style={styles.foot}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TARGET } from '../../constants/layout';
 import type { Ink } from '../../constants/palettes';
@@ -6,14 +7,14 @@ import { Icon, type IconName } from './Icon';
 
 type IconSquareProps = { icon: IconName; ink?: Ink };
 
-export function IconSquare({ icon, ink = 'primary' }: IconSquareProps) {
+export const IconSquare = memo(function IconSquare({ icon, ink = 'primary' }: IconSquareProps) {
   const { cell } = usePalette();
   return (
     <View style={[styles.square, { backgroundColor: cell }]}>
       <Icon name={icon} ink={ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   square: {
