@@ -1,7 +1,7 @@
 import { sampleOperator } from '../../dev/standIns/operator';
 
-/** The native side of the libraries, where their JavaScript finds it on a phone. Import it first. */
-export const native = Object.assign(globalThis.expo.modules, {
+// The native side of the libraries, where their JavaScript finds it on a phone. Import this first.
+Object.assign(globalThis.expo.modules, {
   ExponentConstants: { manifest: { scheme: 'refik', extra: { operator: sampleOperator } } },
   // jest-expo supplies this one, which a store build does not have.
   ExpoGo: false,

@@ -1,3 +1,4 @@
+import '../../support/nativeModules';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
@@ -5,7 +6,6 @@ import { CHIMES } from '../../../services/chimes';
 import { createPhoneServices } from '../../../services/phone';
 import { launch, restart } from '../../support/app';
 import { createDisk } from '../../support/disk';
-import { native } from '../../support/nativeModules';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -28,6 +28,7 @@ jest.mock('react-native-maps', () => ({}));
 const NOW = Date.parse('2027-02-02T10:00:00+03:00');
 const MEDIA = { chimes: CHIMES, adhans: [], photos: [] };
 
+const native = globalThis.expo.modules;
 const launchPhone = () => launch({ services: createPhoneServices(MEDIA) });
 
 beforeAll(async () => {
