@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Database } from '../database/database';
 import { eraseAllRecords } from '../database/eraseAllRecords';
 import { openDatabase } from '../database/openDatabase';
+import { translator } from '../locales/i18n';
 import type { Stop } from '../services/liveValue';
 import type { Services } from '../services/services';
 import { openStores, type Stores } from './stores';
@@ -25,6 +26,8 @@ export function createSessionStore(services: Services) {
       throw error;
     }
     await open();
+    const t = translator(stores.preferences.getState().language);
+    store.getState().session?.stores.overlays.showToast(t('about.erase.done'));
   }
 
   async function open() {

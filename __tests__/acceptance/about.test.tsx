@@ -42,6 +42,11 @@ describe('"Erase my data"', () => {
     await tap(answer);
   }
 
+  test('says so once it is done', async () => {
+    await erase();
+    expect(screen.getByText('Verileriniz silindi')).toBeVisible();
+  });
+
   test('erases nothing unless it is confirmed', async () => {
     await erase('Vazgeç');
     expect(bodiesOnDisk(phone.disk)).toEqual(['Oda 1214']);

@@ -41,6 +41,7 @@ export const about: typeof turkish = {
     message:
       'Your notes, hotel, history, settings and guest code are erased, and your alerts and countdown are removed. This cannot be undone.',
     confirm: 'Erase everything',
+    done: 'Your data was erased',
     failed: 'Your data could not be erased. Try again.',
   },
   credits: {

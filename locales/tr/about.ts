@@ -39,6 +39,7 @@ export const about = {
     message:
       'Notlarınız, oteliniz, geçmişiniz, ayarlarınız ve misafir kodunuz silinir; kurulu uyarılar ve geri sayım kaldırılır. Bu işlem geri alınamaz.',
     confirm: 'Hepsini sil',
+    done: 'Verileriniz silindi',
     failed: 'Verileriniz silinemedi. Tekrar deneyin.',
   },
   credits: {
