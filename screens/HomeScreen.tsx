@@ -7,11 +7,14 @@ import { NextPrayerHero } from '../components/home/NextPrayerHero';
 import { TodayCard } from '../components/home/TodayCard';
 import { CityClockBanner } from '../components/place/CityClockBanner';
 import { PlaceBanner } from '../components/place/PlaceBanner';
+import { RecitationPlayer } from '../components/quran/RecitationPlayer';
 import { Screen } from '../components/ui/Screen';
+import { useIsReciting } from '../hooks/quran/useIsReciting';
 
 export function HomeScreen() {
+  const reciting = useIsReciting();
   return (
-    <Screen scene={<HomeHeader />}>
+    <Screen scene={<HomeHeader />} footer={reciting && <RecitationPlayer />}>
       <NextPrayerHero />
       <PlaceBanner tone="fault" />
       <AlertsBanner />

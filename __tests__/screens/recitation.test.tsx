@@ -22,6 +22,17 @@ async function followsAfter(action) {
   return ScrollView.prototype.scrollTo.mock.calls.length > 0;
 }
 
+test.each(['Ana Sayfa', 'Kitaplık'])(
+  'a recitation that was left playing can be paused on %s',
+  async (tab) => {
+    await listenTo('1');
+    await tap('Geri');
+    await tap(tab, 'tab');
+    await tap('Duraklat');
+    expect(screen.queryByRole('button', { name: 'Duraklat' })).toBeNull();
+  },
+);
+
 test('the page follows the recitation', async () => {
   expect(await followsAfter(pass)).toBe(true);
 });
