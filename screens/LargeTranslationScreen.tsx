@@ -41,7 +41,7 @@ export function LargeTranslationScreen({ route }: LargeTranslationScreenProps) {
             {tgtText}
           </SpokenText>
           {!!numberToCall && (
-            <Text variant="title" ink="primary" align="center">
+            <Text variant="title" ink="primary" align="center" zoom={zoom}>
               {numberToCall}
             </Text>
           )}

@@ -8,7 +8,7 @@ const handedOver = (phone) => phone.services.links.handovers.getState().map(({ t
 describe('the list', () => {
   test("opens on Medina's places in Medina, each with its distance", async () => {
     await openApp({ path: 'places', ...SPOTS.medina });
-    expect(screen.getByRole('button', { name: /^Kubâ Mescidi.*3,3 km uzağınızda$/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Kubâ Mescidi.*3,3 km uzakta$/ })).toBeVisible();
     expect(screen.queryByText('Safa ve Merve')).toBeNull();
   });
 
@@ -21,7 +21,7 @@ describe('the list', () => {
   test('keeps its distances right as the pilgrim walks', async () => {
     const phone = await openApp({ path: 'places', ...SPOTS.medina });
     await turnKnobs(phone, { lat: 24.44296, lon: 39.61726 });
-    expect(screen.getByRole('button', { name: /^Kubâ Mescidi.*400 m uzağınızda$/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Kubâ Mescidi.*400 m uzakta$/ })).toBeVisible();
   });
 
   test('measures from the mosque once location is denied, and does not ask for it', async () => {

@@ -10,15 +10,16 @@ import { Text } from './Text';
 type ScreenHeaderProps = { title?: string; back: boolean; action?: ReactNode };
 
 export function ScreenHeader({ title, back, action }: ScreenHeaderProps) {
+  const largeText = useLargeText();
   const hasButton = back || action !== undefined;
   // An empty side only centres the title, and large text needs its room.
-  const balanced = !useLargeText() && hasButton;
+  const balanced = !largeText && hasButton;
   return (
     <View style={styles.header}>
       <View style={(balanced || back) && styles.side}>{back && <BackButton />}</View>
-      <View style={styles.title}>
+      <View style={[styles.title, largeText && styles.offButton]}>
         {title !== undefined && (
-          <Text role="heading" variant="title" align="center">
+          <Text role="heading" variant="title" align={largeText ? 'left' : 'center'}>
             {title}
           </Text>
         )}
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.sm,
   },
   side: { minWidth: TARGET },
+  offButton: { marginLeft: SPACE.xs, marginRight: -SPACE.xs },
   title: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ export const places = {
   city: 'Şehir',
   cities: { mecca: 'Mekke', medina: 'Medine' },
   distanceFrom: {
-    you: '{{distance}} uzağınızda',
+    you: '{{distance}} uzakta',
     mecca: "Kâbe'ye {{distance}}",
     medina: "Mescid-i Nebevî'ye {{distance}}",
   },
