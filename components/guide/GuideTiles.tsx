@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/layout';
-import { type Gradient, TILE_GRADIENTS } from '../../constants/palettes';
+import { TILE_GRADIENTS } from '../../constants/palettes';
 import { useProgress, useRiteSteps } from '../../hooks/guide/useGuide';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStores } from '../../hooks/useStores';
@@ -10,34 +8,7 @@ import { useLargeText } from '../../hooks/useTheme';
 import { bundledGuide } from '../../utils/guide/content';
 import { progressOf, UNTOUCHED } from '../../utils/guide/progress';
 import { Grid } from '../ui/Grid';
-import { Hero } from '../ui/Hero';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-
-type TileProps = {
-  icon: IconName;
-  gradient: Gradient;
-  title: string;
-  detail: string;
-  onPress: () => void;
-};
-
-function Tile({ icon, gradient, title, detail, onPress }: TileProps) {
-  return (
-    <Touchable label={`${title}, ${detail}`} onPress={onPress} style={styles.fill}>
-      <Hero gradient={gradient} style={[styles.fill, styles.tile]}>
-        <Icon name={icon} size="lg" ink="goldOnGradient" />
-        <Text variant="strong" ink="onGradient" align="center">
-          {title}
-        </Text>
-        <Text variant="secondary" ink="onGradient" align="center">
-          {detail}
-        </Text>
-      </Hero>
-    </Touchable>
-  );
-}
+import { Tile } from '../ui/Tile';
 
 /** Opens the voluntary tawaf that is under way, or else a new one. */
 function VoluntaryTawafTile() {
@@ -80,14 +51,3 @@ export function GuideTiles() {
     </Grid>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-  tile: {
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.md,
-    borderRadius: RADIUS.tile,
-  },
-});
