@@ -2,9 +2,9 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseMeaningFile, verseKey } from './quran/meaningFile';
 import { readSources } from './quran/sources';
-import { runCommand } from './support/runCommand';
 import { readArguments } from './support/readArguments';
 import { readText } from './support/readText';
+import { runCommand } from './support/runCommand';
 
 const FOLDER = join(__dirname, '../assets/quran');
 const DIYANET = 'Diyanet İşleri Başkanlığı';

@@ -1,6 +1,6 @@
 import { checkGuide } from './content/guide';
-import { readJson } from './support/readJson';
 import { hadithsSchema, wordingMistakes } from './content/wording';
+import { readJson } from './support/readJson';
 import { runCommand } from './support/runCommand';
 
 runCommand(() => {

@@ -1,6 +1,8 @@
 import path from 'node:path';
 import type { z } from 'zod';
 import type { GuideContent } from '../../utils/guide/content';
+import { readJson } from '../support/readJson';
+import { ContentError } from '../support/readText';
 import {
   namedWordsSchema,
   programmesSchema,
@@ -8,8 +10,6 @@ import {
   stepsSchema,
   supplicationsSchema,
 } from './guideSchemas';
-import { readJson } from '../support/readJson';
-import { ContentError } from '../support/readText';
 
 // The files that `bundledGuide` loads. A step in any other file would never reach the app.
 const STEP_FILES = ['arafat-and-muzdalifah', 'hajj-in-mecca', 'ihram', 'journey', 'mina', 'umrah'];

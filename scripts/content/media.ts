@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { text, words } from './fields';
-import { checkPlaces } from './places';
 import { readJson } from '../support/readJson';
 import { ContentError } from '../support/readText';
+import { text, words } from './fields';
+import { checkPlaces } from './places';
 
 export const MEDIA_LIST = 'content/media.json';
 

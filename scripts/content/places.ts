@@ -7,9 +7,9 @@ import {
   type HolyCity,
   type HolyPlaceEntry,
 } from '../../utils/holyPlaces/holyPlace';
-import { id, text, words } from './fields';
 import { readJson } from '../support/readJson';
 import { ContentError } from '../support/readText';
+import { id, text, words } from './fields';
 
 /** Takes in day trips such as Taif and Badr, and still catches swapped or misplaced figures. */
 const FARTHEST_KM = 150;

@@ -5,10 +5,10 @@ import { translator } from '../../locales/i18n';
 import { CODE_LENGTH } from '../../utils/access/guestCode';
 import { invitationText } from '../../utils/access/invitation';
 import { checkValue, codeHash } from '../../utils/access/knownCodes';
-import { readJson } from '../support/readJson';
 import { operatorSchema } from '../operator/operatorSchema';
-import type { CodeOrder } from './options';
+import { readJson } from '../support/readJson';
 import { ContentError } from '../support/readText';
+import type { CodeOrder } from './options';
 
 /** Makes a code and adds its check value to the operator file. The code is only in what it returns. */
 export function issueCode(file: string, { label, until }: CodeOrder): string {

@@ -1,9 +1,9 @@
 import type { Operator } from '../../services/operator';
-import { readJson } from '../support/readJson';
 import type { Environment } from '../support/environment';
+import { readJson } from '../support/readJson';
+import { ContentError } from '../support/readText';
 import { operatorSchema } from './operatorSchema';
 import { storeObstacles } from './storeObstacles';
-import { ContentError } from '../support/readText';
 
 export function operatorFile(env: Environment): string {
   if (env.OPERATOR_FILE) return env.OPERATOR_FILE;

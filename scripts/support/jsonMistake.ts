@@ -1,4 +1,4 @@
-import { printParseErrorCode, visit } from 'jsonc-parser';
+import { type ParseErrorCode, printParseErrorCode, visit } from 'jsonc-parser';
 
 const LONE_BACKSLASH = 'a \\ inside a text must be written \\\\. In a path, write /';
 const CAUSES: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
@@ -27,7 +27,7 @@ export function jsonMistake(text: string): string | undefined {
     mistakes.push(`it is not valid JSON on line ${line}: ${cause}`);
   }
 
-  function onError(code: number, offset: number) {
+  function onError(code: ParseErrorCode, offset: number) {
     const before = text.slice(0, offset).trimEnd();
     if (before.endsWith(',') && /[\]}]/.test(text.charAt(offset))) {
       note(before.length, 'the last entry must have no comma after it');

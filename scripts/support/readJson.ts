@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ContentError, readText } from './readText';
 import { jsonMistake } from './jsonMistake';
+import { ContentError, readText } from './readText';
 
 function parseJson(file: string): unknown {
   const text = readText(file);

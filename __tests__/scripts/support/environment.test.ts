@@ -13,3 +13,13 @@ test('a file in UTF-16, as PowerShell writes one, is refused with how to save it
     '.env: it is not saved as UTF-8',
   );
 });
+
+test('a line of spaces does not hide the next setting', () => {
+  expect(load('APP_ENV=production\n  \nBUILD_NUMBER=7').BUILD_NUMBER).toBe('7');
+});
+
+test('a setting that the build would not see is named', () => {
+  expect(() => load('APP_ENV=production\n  \n# Raise it.\nBUILD_NUMBER=7')).toThrow(
+    '.env: a line above BUILD_NUMBER has only spaces',
+  );
+});
