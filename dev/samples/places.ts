@@ -3,6 +3,9 @@ import { distanceKm } from '../../utils/geo/coordinates';
 import { fold } from '../../utils/text/fold';
 
 const HOTELS: FoundPlace[] = [
+  // The first two are within a walk of where the preview starts.
+  { name: 'Örnek Otel Beyazıt', address: 'Beyazıt, İstanbul', lat: 41.012, lon: 28.968 },
+  { name: 'Sample Hotel Sirkeci', address: 'Sirkeci, Istanbul', lat: 41.015, lon: 28.975 },
   { name: 'Örnek Otel Ecyad', address: 'Ecyad Caddesi, Mekke', lat: 21.417, lon: 39.83 },
   {
     name: 'Örnek Otel Misfele',
@@ -13,9 +16,6 @@ const HOTELS: FoundPlace[] = [
   { name: 'Örnek Otel Merkeziye', address: 'Merkeziye, Medine', lat: 24.472, lon: 39.608 },
   { name: 'Sample Hotel Aziziyah', address: 'Aziziyah, Mecca', lat: 21.416, lon: 39.86 },
   { name: 'Sample Hotel Quba', address: 'Quba Road, Medina', lat: 24.461, lon: 39.611 },
-  // Within a walk of where the preview starts.
-  { name: 'Örnek Otel Beyazıt', address: 'Beyazıt, İstanbul', lat: 41.012, lon: 28.968 },
-  { name: 'Sample Hotel Sirkeci', address: 'Sirkeci, Istanbul', lat: 41.015, lon: 28.975 },
 ];
 
 const LONGEST_WALK_KM = 50;
