@@ -3,7 +3,7 @@ import { version } from '../../package.json';
 import { followLink, launch, openApp, pass, tap, type } from '../support/app';
 import { SAMPLE_ADHANS } from '../support/media';
 import { bodiesOnDisk } from '../support/notes';
-import { createPhone } from '../support/phone';
+import { createPhone, handovers } from '../support/phone';
 
 test('About gives the version, what stays and what leaves, with no code', async () => {
   await openApp({ path: 'about', guest: false });
@@ -16,9 +16,7 @@ test("Tanzil's credit links to its site", async () => {
   const phone = await openApp({ path: 'about' });
   await tap(/^Kaynaklar/);
   await tap(/Tanzil Project · CC BY 3\.0/);
-  expect(phone.services.links.handovers.getState()).toEqual([
-    { to: 'link', text: 'https://tanzil.net' },
-  ]);
+  expect(handovers(phone)).toEqual([{ to: 'link', text: 'https://tanzil.net' }]);
 });
 
 test("the operator's recordings are credited once they are in the build", async () => {

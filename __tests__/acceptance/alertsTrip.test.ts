@@ -1,9 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { SPOTS } from '../../dev/spots';
 import { eventsFrom } from '../../utils/prayer/events';
-import { choice, timetableAt, withId } from '../support/alertPlan';
-import { comeBack, createAdhanPhone, delivered, stayAwayUntil } from '../support/alerts';
-import { openSession } from '../support/phone';
+import { choice, withId } from '../support/alertPlan';
+import { createAdhanPhone, delivered, stayAwayUntil } from '../support/alerts';
+import { timetableAt } from '../support/clockTimes';
+import { comeBack, openSession } from '../support/phone';
 
 /** In 2025 Ramadan began on 1 March and Europe's clocks went forward on the 30th. */
 const STAYS = [

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openApp, pass, followLink, restart, tap, turnKnobs, type } from '../support/app';
+import { notesOnDisk } from '../support/notes';
+import { handovers, requestsTo } from '../support/phone';
 import { redrawnBy } from '../support/redrawn';
 
 const QUESTION = 'Tavaf kaç şavttır?';
 const ANSWER = /^Bu bir örnek yanıttır/;
 const FAILED = 'Yanıt alınamadı';
-
-const questionsSent = (phone) =>
-  phone.services.backend.server.calls.filter(({ to }) => to === 'ask');
 
 async function askFirstQuestion({ online = true, ...server } = {}) {
   const phone = await openApp({ path: 'assistant', online });
@@ -40,7 +39,7 @@ test('without consent nothing is sent, and the question stays in its field', asy
   await type('Sorunuz', QUESTION);
   await tap('Gönder');
   await tap('Vazgeç');
-  expect(questionsSent(phone)).toEqual([]);
+  expect(requestsTo(phone, 'ask')).toEqual([]);
   expect(screen.getByLabelText('Sorunuz')).toHaveDisplayValue(QUESTION);
 });
 
@@ -83,16 +82,15 @@ test('a question over 1,000 characters is kept whole, and cannot be sent', async
 test('an answer can be copied', async () => {
   const phone = await askFirstQuestion();
   await tap('Kopyala');
-  expect(phone.services.links.handovers.getState()).toEqual([
-    { to: 'clipboard', text: expect.stringMatching(ANSWER) },
-  ]);
+  expect(handovers(phone)).toEqual([{ to: 'clipboard', text: expect.stringMatching(ANSWER) }]);
 });
 
 test('an answer can be saved as a note under its question', async () => {
   const phone = await askFirstQuestion();
   await tap('Notlara kaydet');
-  const [{ values }] = phone.disk.sqlite.exec('SELECT title, body FROM notes');
-  expect(values).toEqual([[QUESTION, expect.stringMatching(ANSWER)]]);
+  expect(notesOnDisk(phone.disk)).toMatchObject([
+    { title: QUESTION, body: expect.stringMatching(ANSWER) },
+  ]);
 });
 
 test('clearing the conversation brings the suggestions back', async () => {

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { followLink, launch, openApp, tap } from '../support/app';
-import { createPhone } from '../support/phone';
+import { createPhone, handovers } from '../support/phone';
 
 const openContact = (knobs = {}) => openApp({ path: 'contact', guest: false, ...knobs });
-const handedOver = (phone) => phone.services.links.handovers.getState();
 
 test("Call opens the dialer with the operator's number", async () => {
   const phone = await openApp({ guest: false });
   await tap('İletişim');
   await tap(/^Ara,/);
-  expect(handedOver(phone)).toEqual([{ to: 'link', text: 'tel:+902120000000' }]);
+  expect(handovers(phone)).toEqual([{ to: 'link', text: 'tel:+902120000000' }]);
 });
 
 test.each([
@@ -22,7 +21,7 @@ test.each([
 ])('one tap on %s opens %s', async (row, link) => {
   const phone = await openContact();
   await tap(new RegExp(`^${row},`));
-  expect(handedOver(phone)).toEqual([{ to: 'link', text: link }]);
+  expect(handovers(phone)).toEqual([{ to: 'link', text: link }]);
 });
 
 test('a number that cannot be dialled is shown, and can be copied', async () => {
@@ -30,7 +29,7 @@ test('a number that cannot be dialled is shown, and can be copied', async () => 
   await tap(/^Ara,/);
   expect(screen.getByRole('heading', { name: '+90 212 000 00 00' })).toBeVisible();
   await tap('Kopyala');
-  expect(handedOver(phone)).toEqual([{ to: 'clipboard', text: '+90 212 000 00 00' }]);
+  expect(handovers(phone)).toEqual([{ to: 'clipboard', text: '+90 212 000 00 00' }]);
 });
 
 test('Contact names the operator with no code, no place and no connection', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_CODE, TEST_CODE_PATH } from '../../dev/testCode';
 import { followLink, launch, openApp, restart, tap, turnKnobs, type } from '../support/app';
-import { createPhone } from '../support/phone';
+import { createPhone, handovers } from '../support/phone';
 
 const FIELD = '16 haneli kod';
 const CALM_CARD = 'Örnek Turizm misafirleri için';
@@ -10,7 +10,7 @@ const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 
 const openGate = (knobs = {}) => openApp({ path: 'notes', guest: false, ...knobs });
 const notesHeading = () => screen.queryByRole('heading', { name: 'Notlarım' });
-const lastHandover = (phone) => phone.services.links.handovers.getState().at(-1).text;
+const lastHandover = (phone) => handovers(phone).at(-1).text;
 
 async function enter(text) {
   await type(FIELD, text);

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
 import { followLink, openApp, restart, tap, turnKnobs } from '../support/app';
 import { samplePhoto } from '../support/media';
+import { notesOnDisk } from '../support/notes';
+import { handovers } from '../support/phone';
 
-const handedOver = (phone) => phone.services.links.handovers.getState().map(({ text }) => text);
+const handedOver = (phone) => handovers(phone).map(({ text }) => text);
 
 describe('the list', () => {
   test("opens on Medina's places in Medina, each with its distance", async () => {
@@ -62,8 +64,8 @@ describe('a place', () => {
   test('can be saved as a note', async () => {
     const phone = await openApp({ path: 'places/quba' });
     await tap('Notlara kaydet');
-    expect(phone.disk.sqlite.exec('SELECT title, body FROM notes')[0].values).toEqual([
-      ['Kubâ Mescidi', expect.stringContaining('umre sevabı')],
+    expect(notesOnDisk(phone.disk)).toMatchObject([
+      { title: 'Kubâ Mescidi', body: expect.stringContaining('umre sevabı') },
     ]);
   });
 

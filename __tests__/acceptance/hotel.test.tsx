@@ -3,7 +3,8 @@ import { loadHotel } from '../../database/hotel';
 import { SPOTS } from '../../dev/spots';
 import { followLink, openApp, pass, restart, tap, turnKnobs, type } from '../support/app';
 import { createDatabase } from '../support/disk';
-import { HOTEL, openSavedHotel, requestsTo } from '../support/hotel';
+import { HOTEL, openSavedHotel } from '../support/hotel';
+import { handovers, requestsTo } from '../support/phone';
 
 const openEmpty = (knobs = {}) => openApp({ path: 'hotel', ...SPOTS.mecca, ...knobs });
 const savedOn = async (phone) => loadHotel(await createDatabase(phone.disk));
@@ -171,24 +172,33 @@ test('in Medina the card warns of the distance, and a new hotel keeps nothing of
   expect(await savedOn(phone)).toMatchObject({ name: 'Medine Oteli', room: '', lat: 24.469 });
 });
 
-test('the driver’s card is in Arabic, with the hotel and the duty number but not the room', async () => {
-  const phone = await openSavedHotel({ online: false });
-  await tap(/^Şoföre göster/);
+describe('the driver’s card', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await openSavedHotel({ online: false });
+    await tap(/^Şoföre göster/);
+  });
 
-  for (const text of [
-    'من فضلك، أوصلني إلى هذا الفندق',
-    HOTEL.name,
-    HOTEL.addressText,
-    HOTEL.phone,
-  ]) {
-    expect(screen.getByText(text)).toBeVisible();
-  }
-  expect(screen.queryByText(HOTEL.room)).toBeNull();
-  expect(phone.services.device.isKeptAwake()).toBe(true);
-  await tap(/^Acente yetkilisi/);
-  expect(phone.services.links.handovers.getState()).toEqual([
-    { to: 'link', text: 'tel:+966500000000' },
-  ]);
+  test('asks in Arabic for the hotel, and leaves the room out', () => {
+    for (const text of [
+      'من فضلك، أوصلني إلى هذا الفندق',
+      HOTEL.name,
+      HOTEL.addressText,
+      HOTEL.phone,
+    ]) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+    expect(screen.queryByText(HOTEL.room)).toBeNull();
+  });
+
+  test('keeps the display on', () => {
+    expect(phone.services.device.isKeptAwake()).toBe(true);
+  });
+
+  test('calls the duty number', async () => {
+    await tap(/^Acente yetkilisi/);
+    expect(handovers(phone)).toEqual([{ to: 'link', text: 'tel:+966500000000' }]);
+  });
 });
 
 test('a build with no Maps key does not offer the map', async () => {

@@ -3,7 +3,8 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { SPOTS } from '../../dev/spots';
 import { wrapDegrees } from '../../utils/geo/angles';
 import { leaveAndReturn, openApp, pass, tap, turnKnobs } from '../support/app';
-import { HOTEL, openSavedHotel, requestsTo } from '../support/hotel';
+import { HOTEL, openSavedHotel } from '../support/hotel';
+import { handovers, requestsTo } from '../support/phone';
 
 const BEARING = 'Kuzeydoğu · 66°';
 
@@ -122,7 +123,7 @@ test('at the door the map still draws the last steps of the route', async () => 
 test('a lost pilgrim rings the duty number in one tap', async () => {
   const phone = await setOut({ online: false });
   await tap(/^Acenteyi ara/);
-  expect(phone.services.links.handovers.getState()[0].text).toBe('tel:+966500000000');
+  expect(handovers(phone)[0].text).toBe('tel:+966500000000');
 });
 
 test('with location denied, the card asks for nothing and the directions ask again', async () => {
@@ -143,7 +144,7 @@ test('with no fix, the driver’s card and the maps app are still at hand', asyn
   expect(screen.getByText('Şoföre göster')).toBeVisible();
 
   await tap('Harita uygulamasında aç');
-  expect(phone.services.links.handovers.getState()[0].text).toContain('21.417%2C39.83');
+  expect(handovers(phone)[0].text).toContain('21.417%2C39.83');
 });
 
 test('going back stops the GPS and the compass, and lets the display sleep', async () => {

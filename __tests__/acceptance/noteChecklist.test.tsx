@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp, pass, tap, type } from '../support/app';
 import { bodiesOnDisk } from '../support/notes';
+import { handovers } from '../support/phone';
 import { redrawnBy } from '../support/redrawn';
 
 let phone;
@@ -76,9 +77,7 @@ describe('a note turned into a checklist', () => {
   test('is shared with its boxes', async () => {
     await tap('Hurma', 'checkbox');
     await tap('Paylaş');
-    expect(phone.services.links.handovers.getState()).toEqual([
-      { to: 'share', text: '☑ Hurma\n☐ Tesbih' },
-    ]);
+    expect(handovers(phone)).toEqual([{ to: 'share', text: '☑ Hurma\n☐ Tesbih' }]);
   });
 
   test('renders only the item that is typed in', async () => {

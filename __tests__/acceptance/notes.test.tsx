@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openApp, pass, restart, tap, type } from '../support/app';
 import { notesOnDisk } from '../support/notes';
+import { handovers } from '../support/phone';
 import { redrawnBy } from '../support/redrawn';
 
 const EMPTY = 'Henüz notunuz yok';
@@ -93,9 +94,7 @@ test('all notes are shared as one text', async () => {
   await write('Kapı', '79');
   await write('Oda', '1214');
   await tap('Tüm notları paylaş');
-  expect(phone.services.links.handovers.getState()).toEqual([
-    { to: 'share', text: 'Oda\n1214\n\n———\n\nKapı\n79' },
-  ]);
+  expect(handovers(phone)).toEqual([{ to: 'share', text: 'Oda\n1214\n\n———\n\nKapı\n79' }]);
 });
 
 test('the editor shares its own note alone', async () => {
@@ -103,7 +102,7 @@ test('the editor shares its own note alone', async () => {
   await write('Oda', '1214');
   await tap(/^Kapı,/);
   await tap('Paylaş');
-  expect(phone.services.links.handovers.getState()).toEqual([{ to: 'share', text: 'Kapı\n79' }]);
+  expect(handovers(phone)).toEqual([{ to: 'share', text: 'Kapı\n79' }]);
 });
 
 test('a share that the phone refuses is reported', async () => {

@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
-import { launch, leaveAndReturn, openApp, pass, restart, tap, type } from '../support/app';
+import {
+  launch,
+  leaveAndReturn,
+  openApp,
+  openInChosenCity,
+  pass,
+  restart,
+  tap,
+} from '../support/app';
 import { createPhone } from '../support/phone';
 
 const TIME_CELL = /^(İmsak|Güneş|Öğle|İkindi|Akşam|Yatsı) \d\d:\d\d$/;
 
-async function denyAndPickMedina(knobs = {}) {
-  const phone = await launch(
-    await createPhone({ answer: 'denied', now: '2027-02-10T14:00+03:00', ...knobs }),
-  );
-  await tap('Konumumu kullan');
-  await type('Şehir veya ilçe ara', 'medine');
-  await tap(/^Medine,/);
-  return phone;
-}
+const denyAndPickMedina = (knobs = {}) =>
+  openInChosenCity('Medine', { now: '2027-02-10T14:00+03:00', ...knobs });
 
 describe('a fresh install in Istanbul, with location allowed', () => {
   beforeEach(async () => {

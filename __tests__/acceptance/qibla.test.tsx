@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
 import { leaveAndReturn, pass, restart, tap, turnKnobs, type } from '../support/app';
+import { handovers } from '../support/phone';
 import { hold, openQibla, openQiblaInChosenCity } from '../support/qibla';
 
 test('İstanbul shows a bearing of 152°, the distance, the qibla time and the turn', async () => {
@@ -78,7 +79,7 @@ describe('with location denied and Medina picked', () => {
     const phone = await openQiblaInChosenCity('Medine', SPOTS.medina);
     await leaveAndReturn(phone, { location: 'blocked' });
     await tap('Telefon ayarlarını aç');
-    expect(phone.services.links.handovers.getState()).toMatchObject([{ to: 'settings' }]);
+    expect(handovers(phone)).toMatchObject([{ to: 'settings' }]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { followLink, openApp, pass, restart, tap, turnKnobs, type } from '../support/app';
-import { openReader, recited, report } from '../support/quran';
+import { openReader, recited } from '../support/quran';
+import { report } from '../support/speaker';
 
 const loadedSurahs = () =>
   Object.keys(require.cache).flatMap((file) => /assets.quran.(\d+)\.json$/.exec(file)?.[1] ?? []);

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_SENTENCE } from '../../dev/samples/speech';
 import { followLink, openApp, pass, tap, turnKnobs } from '../support/app';
-import { report } from '../support/quran';
+import { handovers } from '../support/phone';
+import { report } from '../support/speaker';
 import { CROWD, QUIET, speech, twentySecondSentence } from '../support/speechLevels';
 import { microphone, say, startConversation, uploads } from '../support/translate';
 
@@ -99,6 +100,6 @@ test('a failed translation shows the error and keeps the microphone closed', asy
 test("a denied microphone stays closed, with a way to the phone's settings", async () => {
   const phone = await startConversation({ answer: 'blocked' });
   await tap('Telefon ayarlarını aç');
-  expect(phone.services.links.handovers.getState()).toMatchObject([{ to: 'settings' }]);
+  expect(handovers(phone)).toMatchObject([{ to: 'settings' }]);
   expect(microphone(phone)).toEqual(CLOSED);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createAdhanPhone, delivered } from '../support/alerts';
 import { followLink, launch, leaveAndReturn, openApp, pass, tap } from '../support/app';
+import { handovers } from '../support/phone';
 
 const openStatus = (knobs = {}) => openApp({ path: 'alert-status', guest: false, ...knobs });
 
@@ -41,7 +42,7 @@ describe('the button of a fault', () => {
   test("leads from blocked notifications to the phone's settings, and the return clears it", async () => {
     const phone = await openStatus({ notifications: 'blocked' });
     await tap('Bildirimlere izin ver');
-    expect(phone.services.links.handovers.getState()).toMatchObject([{ to: 'settings' }]);
+    expect(handovers(phone)).toMatchObject([{ to: 'settings' }]);
     await leaveAndReturn(phone, { notifications: 'granted' });
     expect(screen.getByText('Uyarılar hazır')).toBeVisible();
   });
@@ -56,7 +57,7 @@ describe('the button of a fault', () => {
   test("leads from a sound that is turned off to the phone's settings", async () => {
     const phone = await openStatusAfter((notifications) => notifications.mute('soundOff'));
     await tap('Bildirim sesini aç');
-    expect(phone.services.links.handovers.getState()).toMatchObject([{ to: 'settings' }]);
+    expect(handovers(phone)).toMatchObject([{ to: 'settings' }]);
   });
 
   test('leads out of Do Not Disturb', async () => {

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
 import { createAdhanPhone, delivered, scheduled, scheduledFor } from '../support/alerts';
 import { followLink, launch, leaveAndReturn, pass, restart, tap } from '../support/app';
+import { report } from '../support/speaker';
 
 async function openSettings(knobs = {}) {
   const phone = await launch(await createAdhanPhone(knobs));
@@ -120,7 +121,7 @@ describe('a sound', () => {
 
   test('that cannot be played says so', async () => {
     await tap('Sesi dinle');
-    act(() => phone.services.audio.report('failed'));
+    await report(phone, 'failed');
     expect(screen.getByText('Ses çalınamadı. Tekrar deneyin.')).toBeVisible();
   });
 

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { loadBasmala, loadVerses } from '../../utils/quran/verses';
 import { followLink, restart, tap } from '../support/app';
+import { notesOnDisk } from '../support/notes';
+import { handovers } from '../support/phone';
 import { openReader, scrollToVerse } from '../support/quran';
 
 test.each([
@@ -57,19 +59,22 @@ test('the next surah takes the place of this one', async () => {
   expect(screen.queryByRole('heading', { name: 'Felak' })).toBeNull();
 });
 
-test('a verse is shared and saved to notes with its meaning and its place', async () => {
+test('a verse is shared with its meaning and its place', async () => {
   const phone = await openReader('112');
   const { arabic, tr } = loadVerses(112)[3];
   await tap(/^4\. ayet/);
   await tap('Paylaş');
+
+  expect(handovers(phone)).toEqual([{ to: 'share', text: `${arabic}\n\n${tr}\n\nİhlâs, 4. ayet` }]);
+});
+
+test('a verse is saved to notes under its place', async () => {
+  const phone = await openReader('112');
+  const { arabic, tr } = loadVerses(112)[3];
   await tap(/^4\. ayet/);
   await tap(/^Notlar/);
-
-  expect(phone.services.links.handovers.getState()).toEqual([
-    { to: 'share', text: `${arabic}\n\n${tr}\n\nİhlâs, 4. ayet` },
-  ]);
-  expect(phone.disk.sqlite.exec('SELECT title, body FROM notes')[0].values).toEqual([
-    ['İhlâs, 4. ayet', `${arabic}\n\n${tr}`],
+  expect(notesOnDisk(phone.disk)).toMatchObject([
+    { title: 'İhlâs, 4. ayet', body: `${arabic}\n\n${tr}` },
   ]);
 });
 

@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_SENTENCE } from '../../dev/samples/speech';
 import { followLink, openApp, pass, restart, tap } from '../support/app';
 import { HOTEL, openSavedHotel } from '../support/hotel';
-import { report } from '../support/quran';
+import { bodiesOnDisk } from '../support/notes';
+import { requestsTo } from '../support/phone';
+import { report } from '../support/speaker';
 import { pause, QUIET, speech } from '../support/speechLevels';
 import { holdAndSay, microphone, openTranslate, uploads } from '../support/translate';
 
@@ -55,16 +57,20 @@ test('the latest translation is played again without asking the server', async (
   await report(phone, 'finished');
   await tap('Sesli oku');
   expect(phone.services.audio.played).toHaveLength(2);
-  expect(phone.services.backend.server.calls.filter(({ to }) => to === 'speak')).toHaveLength(1);
+  expect(requestsTo(phone, 'speak')).toHaveLength(1);
 });
 
-test('the transcript outlives a restart until it is cleared', async () => {
+test('the transcript outlives a restart', async () => {
   const phone = await openTranslate();
   await holdAndSay(phone);
   await restart(phone);
   await followLink(phone, 'translate');
   expect(screen.getByText(SAMPLE_SENTENCE.ar)).toBeOnTheScreen();
+});
 
+test('a cleared transcript leaves the screen and the disk', async () => {
+  const phone = await openTranslate();
+  await holdAndSay(phone);
   await tap('Çevirileri sil');
   await tap('Sil');
   expect(screen.queryByText(SAMPLE_SENTENCE.ar)).toBeNull();
@@ -83,9 +89,7 @@ test('a translation is saved to notes in both languages', async () => {
   const phone = await openTranslate();
   await holdAndSay(phone);
   await tap(/^Notlar/);
-  expect(phone.disk.sqlite.exec('SELECT body FROM notes')[0].values).toEqual([
-    [`${SAMPLE_SENTENCE.tr}\n\n${SAMPLE_SENTENCE.ar}`],
-  ]);
+  expect(bodiesOnDisk(phone.disk)).toEqual([`${SAMPLE_SENTENCE.tr}\n\n${SAMPLE_SENTENCE.ar}`]);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { parseEnv } from 'node:util';
 import { readMediaList } from '../../scripts/content/media';
 import { fullIndex } from '../../scripts/media/madeIndex';
 import { releaseObstacles } from '../../scripts/release/releaseObstacles';
-import { scratchFile, scratchFolder } from '../support/scratch';
+import { savedOnWindows, scratchFile, scratchFolder } from '../support/scratch';
 import { storeSettings } from '../support/storeSettings';
 
 const ALL_MADE = fullIndex(readMediaList());
@@ -57,9 +57,9 @@ test('one obstacle hides no other', () => {
   expect(releaseObstacles({}, scratchFolder()).join('\n')).toMatch(/OPERATOR_FILE.*MAPS.*adhan/s);
 });
 
-// Node reads everything from a byte-order mark to the first "=" as one name.
+// Expo reads everything from a byte-order mark to the first "=" as one name.
 test('the example settings lose nothing when saved on Windows', () => {
   const clean = readFileSync('.env.example', 'utf8');
 
-  expect(parseEnv(`\uFEFF${clean.replaceAll('\n', '\r\n')}`)).toMatchObject(parseEnv(clean));
+  expect(parseEnv(savedOnWindows(clean))).toMatchObject(parseEnv(clean));
 });

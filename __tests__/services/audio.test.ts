@@ -33,11 +33,16 @@ test('a paused stream may load for as long as it likes', async () => {
   expect(ends).toEqual([]);
 });
 
-test('a hush silences the sound, and learns of the next one', () => {
+test('a hush silences the sound', () => {
   const { audio, ends } = playing();
+  audio.hush(jest.fn());
+  expect([ends, audio.sounding()]).toEqual([['replaced'], null]);
+});
+
+test('a hush learns of the next sound', () => {
+  const { audio } = playing();
   const onReplaced = jest.fn();
   audio.hush(onReplaced);
-  expect([ends, audio.sounding()]).toEqual([['replaced'], null]);
   audio.play(CHIME, { onEnd: jest.fn() });
   expect(onReplaced).toHaveBeenCalledTimes(1);
 });

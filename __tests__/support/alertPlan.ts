@@ -3,8 +3,8 @@ import { DEFAULT_ALERT_CHOICES } from '../../utils/alerts/choices';
 import { planAlerts } from '../../utils/alerts/plan';
 import { placeOfFix } from '../../utils/place/place';
 import { DEFAULT_PRAYER_SETTINGS } from '../../utils/prayer/settings';
-import { timetableFor } from '../../utils/prayer/timetable';
 import { namedZone } from '../../utils/time/zone';
+import { timetableAt } from './clockTimes';
 import { SAMPLE_ADHANS } from './media';
 
 const CHIME = {
@@ -19,10 +19,6 @@ export const WITH_ADHANS = { ...WITHOUT_ADHANS, adhans: SAMPLE_ADHANS };
 
 export function choice(change = {}) {
   return { enabled: true, offsetMin: 0, soundId: null, ...change };
-}
-
-export function timetableAt({ zone, ...position }) {
-  return timetableFor(position, DEFAULT_PRAYER_SETTINGS, namedZone(zone));
 }
 
 export function plan({

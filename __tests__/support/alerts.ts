@@ -1,4 +1,4 @@
-import { changeWhileAway, clockAt } from '../../dev/world';
+import { clockAt } from '../../dev/world';
 import { ofPrayers } from './alertPlan';
 import { SAMPLE_ADHANS } from './media';
 import { createPhone } from './phone';
@@ -24,10 +24,4 @@ export const citiesNamedIn = (alerts) => [
 /** Time passes with the app away. */
 export function stayAwayUntil(phone, time) {
   phone.world.setState({ active: false, ...clockAt(new Date(time).getTime()) });
-}
-
-/** For a session with no screens. */
-export async function comeBack(phone, knobs = {}) {
-  changeWhileAway(phone.world, knobs);
-  await jest.advanceTimersByTimeAsync(0);
 }

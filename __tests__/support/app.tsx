@@ -25,6 +25,15 @@ export async function openApp({ path = '', guest = true, ...knobs } = {}) {
   return phone;
 }
 
+/** Refuses location at the first launch, and picks a city by its name. */
+export async function openInChosenCity(name, knobs = {}) {
+  const phone = await launch(await createPhone({ answer: 'denied', ...knobs }));
+  await tap('Konumumu kullan');
+  await type('Şehir veya ilçe ara', name.toLowerCase());
+  await tap(new RegExp(`^${name},`));
+  return phone;
+}
+
 export async function followLink(phone, path) {
   await act(async () => phone.services.links.arrive(`refik://${path}`));
   await pass();

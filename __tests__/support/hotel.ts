@@ -21,9 +21,3 @@ export async function openSavedHotel(knobs = {}) {
   await saveHotel(await createDatabase(disk), HOTEL);
   return openApp({ path: 'hotel', disk, ...SPOTS.mecca, ...knobs });
 }
-
-export function requestsTo(phone, endpoint) {
-  return phone.services.backend.server.calls
-    .filter((call) => call.to === endpoint)
-    .map((call) => call.request);
-}

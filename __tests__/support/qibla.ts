@@ -1,5 +1,4 @@
-import { launch, openApp, pass, tap, turnKnobs, type } from './app';
-import { createPhone } from './phone';
+import { openApp, openInChosenCity, pass, tap, turnKnobs } from './app';
 
 const SETTLING_MS = 1200;
 
@@ -9,14 +8,8 @@ export async function openQibla(knobs = {}) {
   return phone;
 }
 
-/** Refuses location at the first launch, picks a city by name and opens the Qibla tab. */
 export async function openQiblaInChosenCity(name, knobs = {}) {
-  const phone = await launch(
-    await createPhone({ answer: 'denied', notifications: 'granted', ...knobs }),
-  );
-  await tap('Konumumu kullan');
-  await type('Şehir veya ilçe ara', name.toLowerCase());
-  await tap(new RegExp(`^${name},`));
+  const phone = await openInChosenCity(name, { notifications: 'granted', ...knobs });
   await tap('Kıble', 'tab');
   await pass(SETTLING_MS);
   return phone;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp, pass } from './app';
 
 /** FlashList's test set-up makes every row this high. */
@@ -14,11 +14,6 @@ export async function openReader(place, knobs = {}) {
 /** The recordings that were started, as `SSSVVV`. */
 export function recited(phone) {
   return phone.services.audio.played.map(({ source }) => source.url?.slice(-10, -4));
-}
-
-export async function report(phone, event) {
-  await act(async () => phone.services.audio.report(event));
-  await pass();
 }
 
 export async function scrollToVerse(verse, verseCount = 286) {

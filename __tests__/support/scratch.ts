@@ -16,3 +16,5 @@ export function scratchFile(name, contents) {
   writeFileSync(file, contents);
   return file;
 }
+
+export const savedOnWindows = (text) => `\uFEFF${text.replaceAll('\n', '\r\n')}`;

@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LEVEL_STEP_MS } from '../../utils/translate/endOfSpeech';
 import { openApp, pass, tap } from './app';
+import { requestsTo } from './phone';
 import { pause, QUIET, speech } from './speechLevels';
 
 /** The direction of each recording that reached the server, as `tr>ar`. */
 export function uploads(phone) {
-  return phone.services.backend.server.calls
-    .filter((call) => call.to === 'translate')
-    .map(({ request }) => `${request.srcLang}>${request.tgtLang}`);
+  return requestsTo(phone, 'translate').map(({ srcLang, tgtLang }) => `${srcLang}>${tgtLang}`);
 }
 
 export const microphone = (phone) => phone.services.recorder.status.getState();

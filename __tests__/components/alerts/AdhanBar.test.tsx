@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createAdhanPhone, delivered } from '../../support/alerts';
 import { followLink, launch, leaveAndReturn, pass, tap } from '../../support/app';
+import { report } from '../../support/speaker';
 
 let phone;
 
@@ -52,7 +53,7 @@ test("the following prayer's alert plays again", async () => {
 
 test.each(['finished', 'failed', 'paused'])('the bar goes when the adhan has %s', async (event) => {
   await tapLatestAlert();
-  act(() => phone.services.audio.report(event));
+  await report(phone, event);
   expect(screen.queryByText('Ezan okunuyor')).toBeNull();
 });
 

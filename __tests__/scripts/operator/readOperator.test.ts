@@ -3,6 +3,7 @@ import { TEST_CODE } from '../../../dev/testCode';
 import { readOperator } from '../../../scripts/operator/readOperator';
 import { checkValue } from '../../../utils/access/knownCodes';
 import { writeOperatorFile } from '../../support/operatorFile';
+import { savedOnWindows } from '../../support/scratch';
 
 const read = (...file) => readOperator({ OPERATOR_FILE: writeOperatorFile(...file) });
 const readForStore = (changes) =>
@@ -34,7 +35,7 @@ test('an address loses its last slash', () => {
 });
 
 test('a file saved on Windows reads the same', () => {
-  expect(read({}, (json) => `\ufeff${json.replaceAll('\n', '\r\n')}`)).toEqual(read());
+  expect(read({}, savedOnWindows)).toEqual(read());
 });
 
 test.each([

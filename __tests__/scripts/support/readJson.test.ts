@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readJson } from '../../../scripts/support/readJson';
-import { scratchFile } from '../../support/scratch';
+import { savedOnWindows, scratchFile } from '../../support/scratch';
 
 const schema = z.array(z.strictObject({ id: z.string().optional(), title: z.string() }));
 const CLEAN = '[\n{ "title": "İhram" }\n]';
@@ -8,7 +8,7 @@ const CLEAN = '[\n{ "title": "İhram" }\n]';
 const read = (contents) => readJson(scratchFile('steps.json', contents), schema);
 
 test('a file saved on Windows as UTF-8 reads like the clean form', () => {
-  expect(read(`\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`)).toEqual([{ title: 'İhram' }]);
+  expect(read(savedOnWindows(CLEAN))).toEqual([{ title: 'İhram' }]);
 });
 
 test.each([

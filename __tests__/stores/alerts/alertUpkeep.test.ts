@@ -3,14 +3,13 @@ import { SPOTS } from '../../../dev/spots';
 import { choice, ofPrayers } from '../../support/alertPlan';
 import {
   citiesNamedIn,
-  comeBack,
   createAdhanPhone,
   delivered,
   scheduled,
   scheduledFor,
   stayAwayUntil,
 } from '../../support/alerts';
-import { openSession } from '../../support/phone';
+import { comeBack, openSession, settle } from '../../support/phone';
 
 let phone, session, notifications;
 
@@ -19,8 +18,6 @@ beforeEach(async () => {
   session = await openSession(phone);
   notifications = phone.services.notifications;
 });
-
-const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 function slowDownScheduling() {
   const { schedule } = notifications;

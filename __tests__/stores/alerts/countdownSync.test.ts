@@ -1,9 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../constants/time';
 import { SPOTS } from '../../../dev/spots';
-import { changeWhileAway } from '../../../dev/world';
-import { createPhone, openSession } from '../../support/phone';
-
-const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+import { comeBack, createPhone, openSession, settle } from '../../support/phone';
 
 async function openInMedina() {
   const phone = await createPhone({
@@ -19,11 +16,6 @@ async function withCountdownOn() {
   await app.stores.prayerSettings.save({ liveCountdown: true });
   await settle();
   return app;
-}
-
-async function returnToApp(world, change) {
-  changeWhileAway(world, change);
-  await settle();
 }
 
 test('nothing shows until the pilgrim turns it on', async () => {
@@ -63,7 +55,7 @@ test('turning it off clears the lock screen', async () => {
 test('it follows the pilgrim to another city', async () => {
   const { countdown, world } = await withCountdownOn();
 
-  await returnToApp(world, SPOTS.mecca);
+  await comeBack({ world }, SPOTS.mecca);
 
   expect(countdown.onLockScreen()).toMatchObject({ city: 'Mekke' });
 });
@@ -84,7 +76,7 @@ test.each([
   const { countdown, world } = await withCountdownOn();
   const show = jest.spyOn(countdown, 'show');
 
-  await returnToApp(world, { clockShiftMs });
+  await comeBack({ world }, { clockShiftMs });
 
   expect(show).toHaveBeenCalledTimes(1);
 });
@@ -92,7 +84,7 @@ test.each([
 test('it is cleared when the system disallows it', async () => {
   const { countdown, world } = await withCountdownOn();
 
-  await returnToApp(world, { liveActivities: false });
+  await comeBack({ world }, { liveActivities: false });
 
   expect(countdown.onLockScreen()).toBeNull();
 });
@@ -103,7 +95,7 @@ test('a refusal by the phone is made good on the next return to the app', async 
   await stores.prayerSettings.save({ liveCountdown: true });
   await settle();
 
-  await returnToApp(world);
+  await comeBack({ world });
 
   expect(countdown.onLockScreen()).toMatchObject({ prayer: 'Akşam' });
 });

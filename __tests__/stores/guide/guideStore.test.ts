@@ -1,4 +1,4 @@
-import { createPhone, openSession } from '../../support/phone';
+import { createPhone, openSession, settle } from '../../support/phone';
 
 const TAWAF = 'umrah/umrah/umrah-tawaf';
 
@@ -9,7 +9,7 @@ async function tapOnDisk(times, condition) {
   Object.assign(phone.disk, condition);
   for (let tap = 0; tap < times; tap++) {
     guide.countRound(TAWAF);
-    await jest.advanceTimersByTimeAsync(20);
+    await settle(20);
   }
   const rowsOnDisk = () =>
     phone.disk.sqlite.exec('SELECT step_id, rounds FROM step_progress')[0]?.values ?? [];
@@ -19,17 +19,17 @@ async function tapOnDisk(times, condition) {
 test('taps that outrun a slow disk all count at once, and all reach it', async () => {
   const { guide, rowsOnDisk } = await tapOnDisk(5, { delayMs: 800 });
   expect(guide.getState().progress[TAWAF].rounds).toBe(5);
-  await jest.advanceTimersByTimeAsync(1600);
+  await settle(1600);
   expect(rowsOnDisk()).toEqual([[TAWAF, 5]]);
 });
 
 test('taps on a full disk are saved once there is room, with no further tap', async () => {
   const { disk, guide, rowsOnDisk } = await tapOnDisk(3, { failWrites: true });
-  await jest.advanceTimersByTimeAsync(60_000);
+  await settle(60_000);
   expect(guide.getState().saveFailed).toBe(true);
 
   disk.failWrites = false;
-  await jest.advanceTimersByTimeAsync(5000);
+  await settle(5000);
   expect(rowsOnDisk()).toEqual([[TAWAF, 3]]);
   expect(guide.getState().saveFailed).toBe(false);
 });
@@ -39,7 +39,7 @@ test.each([{ failWrites: true }, { delayMs: 100 }])(
   async (condition) => {
     const { disk, session, rowsOnDisk } = await tapOnDisk(3, condition);
     disk.failWrites = false;
-    await Promise.all([session.eraseData(), jest.advanceTimersByTimeAsync(30_000)]);
+    await Promise.all([session.eraseData(), settle(30_000)]);
     expect(rowsOnDisk()).toEqual([]);
   },
 );

@@ -3,9 +3,8 @@ import { openNoteDraft } from '../../../stores/notes/noteDraft';
 import { createNotesStore } from '../../../stores/notes/notesStore';
 import { createDatabase, createDisk } from '../../support/disk';
 import { aNote, bodiesOnDisk, notesOnDisk } from '../../support/notes';
-import { createPhone } from '../../support/phone';
+import { createPhone, settle } from '../../support/phone';
 
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const bodiesIn = (notes) => [...notes.getState().byId.values()].map((note) => note.body);
 
 async function start(disk = undefined) {
@@ -46,9 +45,9 @@ test('keys typed during a slow write share the next one', async () => {
   disk.delayMs = 100;
   for (const body of ['d', 'du', 'dua', 'dual', 'duala', 'dualar']) {
     notes.put(aNote({ id: 'one', body }));
-    await pass(10);
+    await settle(10);
   }
-  await pass(140);
+  await settle(140);
   expect(bodiesOnDisk(disk)).toEqual(['dualar']);
 });
 
@@ -58,7 +57,7 @@ test('a write that was waiting does not bring a deleted note back', async () => 
   notes.put(aNote({ id: 'one', body: 'dua' }));
   void notes.remove('one');
   void notes.flush();
-  await pass(1000);
+  await settle(1000);
   expect(bodiesOnDisk(disk)).toEqual([]);
 });
 
@@ -113,7 +112,7 @@ describe('through random typing, leaving, backgrounding and killing on an unreli
         typed.set(id, (typed.get(id) ?? '') + key);
         draft.change({ body: body + key });
       },
-      wait: pass,
+      wait: settle,
       leaveFor(id) {
         app.notes.flush().catch(() => {});
         draft = open(id);

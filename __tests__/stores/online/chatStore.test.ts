@@ -1,9 +1,7 @@
 import { loadMessages } from '../../../database/chatMessages';
 import { createChatStore } from '../../../stores/online/chatStore';
 import { createDatabase } from '../../support/disk';
-import { createPhone } from '../../support/phone';
-
-const settle = () => jest.advanceTimersByTimeAsync(0);
+import { createPhone, settle } from '../../support/phone';
 
 /** A chat whose answers the test writes, through `calls`. */
 async function openChat() {

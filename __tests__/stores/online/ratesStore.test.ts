@@ -1,15 +1,13 @@
 import { DAY_MS } from '../../../constants/time';
 import { TEST_CODE } from '../../../dev/testCode';
 import { changeWhileAway } from '../../../dev/world';
-import { createPhone, openSession } from '../../support/phone';
-
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+import { createPhone, openSession, settle } from '../../support/phone';
 
 async function enterCode(knobs = {}) {
   const phone = await createPhone(knobs);
   const session = await openSession(phone);
   await session.stores.access.enter(TEST_CODE);
-  await pass();
+  await settle();
   return {
     ...phone,
     ...session,
@@ -27,14 +25,14 @@ test('nothing is fetched before there is a guest code', async () => {
 test('entering the code fetches the rates, and later returns to the app do not', async () => {
   const { world, server } = await enterCode();
   changeWhileAway(world, { clockShiftMs: DAY_MS });
-  await pass();
+  await settle();
   expect(server.calls).toEqual([{ to: 'rates', request: { base: 'SAR' }, code: TEST_CODE }]);
 });
 
 test('a code entered offline gets its rates with the first connection', async () => {
   const { world, rates } = await enterCode({ online: false });
   world.setState({ online: true });
-  await pass();
+  await settle();
   expect(rates.getState().cache.rates.TRY).toBe(10);
 });
 
@@ -57,6 +55,6 @@ test('rates that arrive after the data was erased are not saved', async () => {
   server.delayMs = 1000;
   rates.refresh();
   await eraseData();
-  await pass(1000);
+  await settle(1000);
   expect(disk.sqlite.exec("SELECT 1 FROM settings WHERE name = 'rates'")).toEqual([]);
 });

@@ -1,14 +1,12 @@
 import { SPOTS } from '../../../dev/spots';
-import { changeWhileAway } from '../../../dev/world';
 import { MEDINA } from '../../../utils/cities/holyCities';
-import { createPhone, openSession } from '../../support/phone';
+import { comeBack, createPhone, openSession, settle } from '../../support/phone';
 
 test('the times follow a flight even when the disk is full', async () => {
   const phone = await createPhone({ ...SPOTS.konya, location: 'granted' });
   const { stores } = await openSession(phone);
   phone.disk.failWrites = true;
-  changeWhileAway(phone.world, SPOTS.mecca);
-  await jest.advanceTimersByTimeAsync(0);
+  await comeBack(phone, SPOTS.mecca);
   expect(stores.times.getState().place.city.name).toBe('Mekke');
 });
 
@@ -19,7 +17,7 @@ test('a fix that comes after the pilgrim has chosen a city leaves the choice alo
     new Promise((resolve) => setTimeout(resolve, 5000, { lat: 41, lon: 29, accuracyM: 20 }));
   void stores.place.followPhone();
   await stores.place.chooseCity(MEDINA);
-  await jest.advanceTimersByTimeAsync(5000);
+  await settle(5000);
   expect(stores.place.getState().place.city).toBe(MEDINA);
 });
 

@@ -1,7 +1,7 @@
 import { loadTranslations } from '../../../database/translations';
 import { createTranscriptStore } from '../../../stores/translate/transcriptStore';
 import { createDatabase } from '../../support/disk';
-import { createPhone } from '../../support/phone';
+import { createPhone, settle } from '../../support/phone';
 
 test('a translation that could not be saved is saved with the next one, in its place', async () => {
   const { services, disk } = await createPhone();
@@ -18,7 +18,7 @@ test('a translation that could not be saved is saved with the next one, in its p
       tgtText: 'نعم',
       createdAt: 0,
     });
-    await jest.advanceTimersByTimeAsync(0);
+    await settle();
   }
 
   expect((await loadTranslations(database)).map(({ id }) => id)).toEqual([

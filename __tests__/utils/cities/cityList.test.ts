@@ -43,8 +43,11 @@ test.each([
   expect(Math.round(initialBearing(find(name), KAABA))).toBe(bearing);
 });
 
-test('every zone is one that Intl knows, and Siberia is not on Moscow time', () => {
+test('every zone is one that Intl knows', () => {
   expect(() => cities.forEach((city) => namedZone(city.zone))).not.toThrow();
+});
+
+test('Siberia is not on Moscow time', () => {
   expect(find('Irkutsk').zone).toBe('Asia/Irkutsk');
 });
 

@@ -22,8 +22,11 @@ test.each([
   expect(first(query).name).toBe(name);
 });
 
-test('the holy cities come first from the first letters, and under their other names', () => {
+test('the holy cities come first from the first letters', () => {
   expect(searchCities('me').slice(0, 2)).toEqual([MECCA, MEDINA]);
+});
+
+test('the holy cities are found under their other names', () => {
   expect(['makkah', 'medine', 'Medina'].map(first)).toEqual([MECCA, MEDINA, MEDINA]);
 });
 

@@ -1,5 +1,4 @@
 import { convert, formatRate, quoteFor, withCurrency } from '../../../utils/currency/convert';
-import { searchCurrencies } from '../../../utils/currency/currencies';
 
 const RATES = { EUR: 0.2, GBP: 0.16, SAR: 1, THB: 9, TRY: 10 };
 
@@ -25,16 +24,4 @@ test.each([
   [4000, '4.000,00'],
 ])('a rate of %d is shown as %s', (rate, shown) => {
   expect(formatRate(rate, 'tr')).toBe(shown);
-});
-
-test.each([
-  ['', ['SAR', 'TRY', 'EUR', 'GBP']],
-  ['INGILIZ', ['GBP']],
-  [' turk  lirasi ', ['TRY']],
-  ['tl', ['TRY']],
-  ['avro', ['EUR']],
-  ['thb', ['THB']],
-  ['dolar', []],
-])('searching the currencies for "%s" finds %j', (query, codes) => {
-  expect(searchCurrencies(query, Object.keys(RATES))).toEqual(codes);
 });

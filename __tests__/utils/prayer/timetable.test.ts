@@ -92,11 +92,14 @@ describe('the reference point', () => {
 });
 
 describe('the calendar', () => {
-  test('is Umm al-Qura around the holy cities and Diyanet elsewhere, unless one is chosen', () => {
+  test('is Umm al-Qura around the holy cities and Diyanet elsewhere', () => {
     const methods = [mecca, medina, jeddahAirport, konya, cologne].map(
       (spot) => timetableAt(spot).method,
     );
     expect(methods).toEqual(['ummAlQura', 'ummAlQura', 'ummAlQura', 'diyanet', 'diyanet']);
+  });
+
+  test('is the chosen one, even in Mecca', () => {
     expect(timetableAt(mecca, { method: 'diyanet' }).method).toBe('diyanet');
   });
 

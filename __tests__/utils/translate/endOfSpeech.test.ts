@@ -39,8 +39,11 @@ describe.each(Object.entries({ 'in quiet': QUIET, 'over a crowd': CROWD }))(
       expect(closing(pause(10, around), ...endless)).toEqual({ spoke: true, seconds: 70 });
     });
 
-    test('a held button sends a sentence that has no pause, but not the surroundings alone', () => {
+    test('a held button sends a sentence that has no pause', () => {
       expect(mayHoldSpeech([...pause(0.1, around), ...speech(1, around)])).toBe(true);
+    });
+
+    test('a held button does not send the surroundings alone', () => {
       expect(mayHoldSpeech(pause(5, around))).toBe(false);
     });
   },

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SPOTS } from '../../dev/spots';
 import { followLink, openApp, restart, tap } from '../support/app';
 import { readAndTap, tapCounter, TAWAF_PATH } from '../support/counter';
+import { notesOnDisk } from '../support/notes';
 
 const heading = (name) => screen.getByRole('heading', { name });
 
@@ -118,8 +119,8 @@ describe('a voluntary tawaf', () => {
 test('a step can be kept among the notes, with its supplications', async () => {
   const { disk } = await openApp({ path: TAWAF_PATH });
   await tap('Notlara kaydet');
-  expect(disk.sqlite.exec('SELECT title, body FROM notes')[0].values).toEqual([
-    ['Umre tavafı', expect.stringContaining('Rabbenâ âtinâ')],
+  expect(notesOnDisk(disk)).toMatchObject([
+    { title: 'Umre tavafı', body: expect.stringContaining('Rabbenâ âtinâ') },
   ]);
 });
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { pass, tap, turnKnobs } from '../support/app';
-import { openReader, recited, report, scrollToVerse } from '../support/quran';
-import { redrawnBy } from '../support/redrawn';
+import { pass, tap, turnKnobs } from '../../support/app';
+import { openReader, recited, scrollToVerse } from '../../support/quran';
+import { redrawnBy } from '../../support/redrawn';
+import { report } from '../../support/speaker';
 
 async function listenTo(place) {
   const phone = await openReader(place);

@@ -1,7 +1,7 @@
 /** @jest-environment node */
 import express from 'express';
 import request from 'supertest';
-import { recitationRouter } from '../../dev/server/recitation';
+import { recitationRouter } from '../../../dev/server/recitation';
 
 test('the stand-in recitation answers the range with which iOS probes a stream', async () => {
   const reply = await request(express().use(recitationRouter()))
