@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: SPACE.md, padding: GUTTER, paddingTop: SPACE.xs },
-  footer: { gap: SPACE.xs, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
+  footer: { gap: SPACE.xs, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
 });

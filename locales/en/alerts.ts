@@ -37,7 +37,7 @@ export const alerts: typeof turkish = {
     earlyAdhan: 'This adhan sounds early. Wait for the time itself to pray or break your fast.',
   },
   settings: {
-    calculation: 'How times are worked out',
+    calculation: 'Calculation',
     method: 'Method',
     automatic: 'Umm al-Qura near Mecca and Medina, Diyanet elsewhere',
     asr: 'Asr school',

@@ -37,7 +37,7 @@ export const about = {
     label: 'Verilerimi sil',
     title: 'Tüm verileriniz silinsin mi?',
     message:
-      'Notlarınız, oteliniz, geçmişiniz, ayarlarınız ve misafir kodunuz silinir; kurulu uyarılar ve geri sayım kaldırılır. Bu işlem geri alınamaz.',
+      'Notlarınız, oteliniz, geçmişiniz, ayarlarınız ve misafir kodunuz silinir; kurulu uyarılar ve geri sayım kaldırılır. Geri alınamaz.',
     confirm: 'Hepsini sil',
     done: 'Verileriniz silindi',
     failed: 'Verileriniz silinemedi. Tekrar deneyin.',
