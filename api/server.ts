@@ -15,7 +15,9 @@ const KEEP_ALIVE_MS = 125_000;
 async function start(): Promise<void> {
   const file = existsSync(SETTINGS_FILE) ? readFileSync(SETTINGS_FILE) : undefined;
   if (file && !isUtf8(file)) throw new Error('api/.env is not saved as UTF-8.');
-  const environment = { ...parseEnv(new TextDecoder().decode(file)), ...process.env };
+  // Node 20 misreads the name that follows a line of spaces.
+  const text = new TextDecoder().decode(file).replace(/^[ \t]+/gm, '');
+  const environment = { ...parseEnv(text), ...process.env };
   const { port, providers, unset, ...options } = readSettings(environment);
 
   const log = pino({ base: null, timestamp: pino.stdTimeFunctions.isoTime });
