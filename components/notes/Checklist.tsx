@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
@@ -15,13 +15,12 @@ const ROWS_IN_VIEW = 12;
 
 type ChecklistProps = { draft: NoteDraft; body: string };
 
-export function Checklist({ draft, body }: ChecklistProps) {
+export const Checklist = memo(function Checklist({ draft, body }: ChecklistProps) {
   const { t } = useTranslation();
   const { actions, focus } = useChecklist(draft);
   const { scrollRef, scrollProps, viewHeight, keepInView } = useKeepInView();
   const items = readItems(body);
-  // A long list opens with the rows that can be seen, and the rest follow.
-  const drawnRows = useDeferredValue(Infinity, ROWS_IN_VIEW);
+  const drawnRows = useDrawnRows(items.length);
 
   return (
     <ScrollView
@@ -54,6 +53,15 @@ export function Checklist({ draft, body }: ChecklistProps) {
       </Touchable>
     </ScrollView>
   );
+});
+
+/** A long list opens with the rows that can be seen, and the rest follow a screenful at a time. */
+function useDrawnRows(count: number): number {
+  const [drawn, setDrawn] = useState(ROWS_IN_VIEW);
+  useEffect(() => {
+    if (drawn <= count) startTransition(() => setDrawn(drawn + ROWS_IN_VIEW));
+  }, [count, drawn]);
+  return drawn;
 }
 
 const styles = StyleSheet.create({

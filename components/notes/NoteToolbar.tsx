@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
@@ -13,7 +14,7 @@ import { ToolButton } from './ToolButton';
 
 type NoteToolbarProps = { note: Note; onChange: (change: NoteChange) => void };
 
-export function NoteToolbar({ note, onChange }: NoteToolbarProps) {
+export const NoteToolbar = memo(function NoteToolbar({ note, onChange }: NoteToolbarProps) {
   const { t } = useTranslation();
   const { notes } = useStores();
   const confirm = useConfirm();
@@ -66,7 +67,7 @@ export function NoteToolbar({ note, onChange }: NoteToolbarProps) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: SPACE.xs, padding: SPACE.xs, borderRadius: RADIUS.pill },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
@@ -8,7 +9,7 @@ import { paragraphStyle } from './paragraphStyle';
 
 type TitleInputProps = { draft: NoteDraft; title: string; onSubmit: () => void };
 
-export function TitleInput({ draft, title, onSubmit }: TitleInputProps) {
+export const TitleInput = memo(function TitleInput({ draft, title, onSubmit }: TitleInputProps) {
   const { t } = useTranslation();
   const type = useNoteTyping(draft, 'title');
   return (
@@ -25,7 +26,7 @@ export function TitleInput({ draft, title, onSubmit }: TitleInputProps) {
       style={[styles.input, paragraphStyle(title)]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // However long the title is, most of the room is left to the body.

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import {
   AccessibilityInfo,
   Text as NativeText,
@@ -17,7 +17,14 @@ type TextProps = NativeTextProps & {
   'aria-live'?: 'polite';
 };
 
-export function Text({ variant = 'body', ink = 'text', align, zoom, style, ...rest }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  ink = 'text',
+  align,
+  zoom,
+  style,
+  ...rest
+}: TextProps) {
   const type = useTypeStyle(variant, zoom);
   const color = useInk(ink);
   const alert = rest.role === 'alert' ? rest.children : null;
@@ -36,4 +43,4 @@ export function Text({ variant = 'body', ink = 'text', align, zoom, style, ...re
       {...rest}
     />
   );
-}
+});
