@@ -14,7 +14,11 @@ export function SkyScene({ header, children }: SkySceneProps) {
   const { skyTop, skyHorizon, scene, page } = usePalette();
   return (
     <>
-      <LinearGradient colors={[skyTop, skyTop, skyHorizon]} locations={[0, 0.2, 1]}>
+      <LinearGradient
+        colors={[skyTop, skyTop, skyHorizon]}
+        locations={[0, 0.25, 1]}
+        style={styles.sky}
+      >
         {header}
         <View style={styles.words}>{children}</View>
         <Skyline />
@@ -25,6 +29,7 @@ export function SkyScene({ header, children }: SkySceneProps) {
 }
 
 const styles = StyleSheet.create({
-  words: { paddingHorizontal: GUTTER },
+  sky: { flexGrow: 1 },
+  words: { flexGrow: 1, paddingHorizontal: GUTTER },
   ground: { height: GROUND_HEIGHT, marginBottom: -GROUND_HEIGHT - SPACE.sm },
 });

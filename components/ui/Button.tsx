@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { usePalette } from '../../hooks/useTheme';
+import { useLargeText, usePalette } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,6 +33,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const palette = usePalette();
+  const largeText = useLargeText();
   const ink = INKS[kind];
   const outlined = kind === 'outline' || kind === 'danger';
 
@@ -50,7 +51,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
-      {!busy && icon && <Icon name={icon} ink={ink} />}
+      {!busy && !largeText && icon && <Icon name={icon} ink={ink} />}
       <Text variant="cardTitle" ink={ink} align="center" style={styles.label}>
         {label}
       </Text>

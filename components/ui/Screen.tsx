@@ -71,7 +71,7 @@ export function Screen(props: ScreenProps) {
             contentContainerStyle={styles.grow}
           >
             {!!scene && <SkyScene header={header}>{scene}</SkyScene>}
-            <View style={[styles.content, !footer && foot]}>{children}</View>
+            <View style={[styles.content, !scene && styles.grow, !footer && foot]}>{children}</View>
           </ScrollView>
         ) : (
           <View style={[styles.fill, !footer && { paddingBottom: foot.paddingBottom - SPACE.md }]}>
@@ -94,7 +94,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.sm,
   },
   content: {
-    flexGrow: 1,
     gap: SPACE.md,
     paddingHorizontal: GUTTER,
     paddingTop: SPACE.xs,
