@@ -2,7 +2,7 @@ import type { RouteReply } from '../../api/contract';
 import { toRadians } from '../geo/angles';
 import { type Coordinates, distanceKm } from '../geo/coordinates';
 
-export type WalkLeft = {
+type WalkLeft = {
   km: number;
   minutes: number;
   /** How far the pilgrim is from the route's line. */
