@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharedValue } from 'react-native-reanimated';
 import { Text } from 'react-native-svg';
@@ -11,7 +12,11 @@ const COVERED_WITHIN_DEGREES = 19;
 
 type CardinalLettersProps = { kaabaAt: number; heading: SharedValue<number>; aligned: boolean };
 
-export function CardinalLetters({ kaabaAt, heading, aligned }: CardinalLettersProps) {
+export const CardinalLetters = memo(function CardinalLetters({
+  kaabaAt,
+  heading,
+  aligned,
+}: CardinalLettersProps) {
   const { t } = useTranslation();
   const { error, secondary, onPrimary } = usePalette();
 
@@ -33,4 +38,4 @@ export function CardinalLetters({ kaabaAt, heading, aligned }: CardinalLettersPr
       </Upright>
     );
   });
-}
+});

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, PILL_CLEARANCE, SPACE } from '../../constants/layout';
@@ -19,7 +20,7 @@ export function TallSky() {
 }
 
 /** Mecca's skyline wherever the pilgrim is, on ground that runs on under the pill. */
-export function Horizon() {
+export const Horizon = memo(function Horizon() {
   const { scene, page } = usePalette();
   const height = useSafeAreaInsets().bottom + PILL_CLEARANCE + SPACE.xs;
   return (
@@ -33,7 +34,7 @@ export function Horizon() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   horizon: { marginTop: 'auto', marginHorizontal: -GUTTER },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, G } from 'react-native-svg';
 import { KAABA_COLORS, PALETTES } from '../../constants/palettes';
 import { Kaaba } from '../scenery/Kaaba';
@@ -7,11 +8,11 @@ const DISC = PALETTES.dawn.scene.walls;
 
 type KaabaMarkProps = { scale?: number };
 
-export function KaabaMark({ scale = 1 }: KaabaMarkProps) {
+export const KaabaMark = memo(function KaabaMark({ scale = 1 }: KaabaMarkProps) {
   return (
     <G transform={`scale(${scale})`}>
       <Circle r={26} fill={DISC} stroke={KAABA_COLORS.gold} strokeWidth={2 / scale} />
       <Kaaba x={0} y={14} scale={0.53} />
     </G>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
@@ -15,7 +16,11 @@ import { Text } from '../ui/Text';
 
 type QiblaFiguresProps = { position: Coordinates; bearing: number; km: number };
 
-export function QiblaFigures({ position, bearing, km }: QiblaFiguresProps) {
+export const QiblaFigures = memo(function QiblaFigures({
+  position,
+  bearing,
+  km,
+}: QiblaFiguresProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const largeText = useLargeText();
@@ -38,7 +43,7 @@ export function QiblaFigures({ position, bearing, km }: QiblaFiguresProps) {
       </Text>
     </Card>
   );
-}
+});
 
 type FigureProps = { label: string; value: string };
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -11,7 +11,7 @@ const TIPS = [
   { tip: 'mosque', icon: 'mosque' },
 ] as const;
 
-export function QiblaHelp() {
+export const QiblaHelp = memo(function QiblaHelp() {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const title = t('qibla.help.title');
@@ -33,4 +33,4 @@ export function QiblaHelp() {
       )}
     </>
   );
-}
+});

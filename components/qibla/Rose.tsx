@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
@@ -23,7 +24,7 @@ const STAR = square(0) + square(45);
 
 type RoseProps = { aligned?: boolean };
 
-export function Rose({ aligned }: RoseProps) {
+export const Rose = memo(function Rose({ aligned }: RoseProps) {
   const { secondary, onPrimary } = usePalette();
   return (
     <Svg {...DIAL_CANVAS} style={StyleSheet.absoluteFill}>
@@ -34,4 +35,4 @@ export function Rose({ aligned }: RoseProps) {
       </G>
     </Svg>
   );
-}
+});

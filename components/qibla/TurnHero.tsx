@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
@@ -11,7 +12,7 @@ const ICONS = { left: 'rotate-left', right: 'rotate-right', aligned: 'check-circ
 
 type TurnHeroProps = { turn: Turn | null };
 
-export function TurnHero({ turn }: TurnHeroProps) {
+export const TurnHero = memo(function TurnHero({ turn }: TurnHeroProps) {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const icon = turn ? ICONS[turn.way] : 'compass-outline';
@@ -29,7 +30,7 @@ export function TurnHero({ turn }: TurnHeroProps) {
       </Text>
     </Hero>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: {

@@ -27,12 +27,11 @@ export function TimesTable({ days }: TimesTableProps) {
   return (
     <Card style={[styles.card, fits && styles.tight]}>
       {fits && <Heads />}
-      {/* Keyed by position, so that the next month changes words and makes no new views. */}
       {drawnDays.map((day, index) =>
         fits ? (
-          <DayLine key={index} day={day} striped={index % 2 === 1} />
+          <DayLine key={day} day={day} striped={index % 2 === 1} />
         ) : (
-          <DayBlock key={index} day={day} />
+          <DayBlock key={day} day={day} />
         ),
       )}
       <View style={styles.foot}>
