@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '../components/app/Wordmark';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { SPACE } from '../constants/layout';
 import { useLocating } from '../hooks/place/useLocating';
 import { useServices } from '../hooks/useServices';
 import { useStores } from '../hooks/useStores';
+import { useLargeText } from '../hooks/useTheme';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -17,6 +16,7 @@ export function WelcomeScreen() {
   const { operator } = useServices();
   const { place } = useStores();
   const { locating, locate, label } = useLocating();
+  const largeText = useLargeText();
 
   async function locateOrSearch() {
     const outcome = await locate();
@@ -28,11 +28,8 @@ export function WelcomeScreen() {
   return (
     <Screen
       back={false}
-      scene={
-        <View style={styles.wordmark}>
-          <Wordmark />
-        </View>
-      }
+      title={largeText ? 'Refik' : undefined}
+      scene={!largeText && <Wordmark />}
       footer={
         <>
           <Button
@@ -59,7 +56,3 @@ export function WelcomeScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  wordmark: { paddingVertical: SPACE.xxl },
-});

@@ -45,7 +45,7 @@ function callProviderOf(file: string, recording: string, url: string): Promise<u
   }
 }
 
-async function tryProviders([folder, ...refusals]: string[]): Promise<void> {
+async function providersCheck([folder, ...refusals]: string[]): Promise<void> {
   const files = folder ? readdirSync(folder) : [];
   if (!folder || files.length === 0) throw new Error(USAGE);
 
@@ -67,4 +67,4 @@ async function tryProviders([folder, ...refusals]: string[]): Promise<void> {
   server.close();
 }
 
-runCommand(() => tryProviders(process.argv.slice(2)));
+runCommand(() => providersCheck(process.argv.slice(2)));
