@@ -122,3 +122,10 @@ test('the phrase that asks to be taken to a hotel shows the saved one', async ()
   await tap('Lütfen beni bu otele götürün.');
   expect(screen.getByText(HOTEL.name)).toBeVisible();
 });
+
+test('a transcript that cannot be read says so', async () => {
+  const phone = await openApp();
+  phone.disk.sqlite.exec('DROP TABLE translations');
+  await followLink(phone, 'translate');
+  expect(screen.getByText(/^Önceki çevirileriniz açılamadı/)).toBeOnTheScreen();
+});

@@ -20,7 +20,7 @@ export function TranscriptHeader() {
   const online = useOnline();
   const { interpreter, transcript } = useStores();
   const conversing = useStore(interpreter, ({ task }) => task === 'conversation');
-  const unsaved = useStore(transcript, (state) => state.unsaved);
+  const { unsaved, unreadable } = useStore(transcript);
   const largeText = useLargeText();
 
   return (
@@ -32,6 +32,14 @@ export function TranscriptHeader() {
       )}
       {unsaved && (
         <Banner tone="fault" icon="content-save-alert" message={t('common.saveFailed')} />
+      )}
+      {unreadable && (
+        <Banner
+          tone="fault"
+          icon="alert-circle"
+          message={t('translate.unreadable')}
+          actions={[{ label: t('common.retry'), onPress: () => void transcript.load() }]}
+        />
       )}
       {largeText && <LanguageBar />}
       {!conversing && (

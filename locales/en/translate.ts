@@ -25,6 +25,7 @@ export const translate: typeof turkish = {
       help: 'Take turns. When you stop, the translation is read aloud and the other person can answer.',
     },
   },
+  unreadable: 'Your earlier translations could not be opened. Nothing was deleted.',
   empty: 'You speak, Refik translates',
   hold: 'Hold and speak',
   start: 'Start conversation',

@@ -20,6 +20,7 @@ export const translate = {
       help: 'Sırayla konuşun. Siz susunca çeviri okunur ve sıra karşınızdakine geçer.',
     },
   },
+  unreadable: 'Önceki çevirileriniz açılamadı. Hiçbir şey silinmedi.',
   empty: 'Siz konuşun, Refik çevirsin',
   hold: 'Basılı tutup konuşun',
   start: 'Sohbeti başlat',

@@ -12,14 +12,23 @@ type Transcript = {
   translations: Translation[] | null;
   /** Whether the disk lacks any. They are shown all the same, and saved with the next one. */
   unsaved: boolean;
+  unreadable: boolean;
 };
 
 export function createTranscriptStore({ database }: StoreDeps) {
-  const store = createStore<Transcript>(() => ({ translations: null, unsaved: false }));
+  const store = createStore<Transcript>(() => ({
+    translations: null,
+    unsaved: false,
+    unreadable: false,
+  }));
 
   async function load() {
-    if (store.getState().translations) return;
-    store.setState({ translations: await loadTranslations(database) });
+    const { translations, unreadable } = store.getState();
+    if (translations && !unreadable) return;
+    await loadTranslations(database).then(
+      (saved) => store.setState({ translations: saved, unreadable: false }),
+      () => store.setState({ unreadable: true }),
+    );
   }
 
   function add(translation: Translation) {
