@@ -23,9 +23,7 @@ async function* eventsIn(body: AsyncIterable<Uint8Array>) {
   const parser = createParser({ onEvent: ({ data }) => arrived.push(data) });
   for await (const bytes of body) {
     parser.feed(decoder.decode(bytes, { stream: true }));
-    for (const data of arrived.splice(0)) {
-      if (data !== '[DONE]') yield v.parse(streamEvent, JSON.parse(data));
-    }
+    yield* arrived.splice(0);
   }
 }
 
@@ -40,7 +38,12 @@ export function chatProvider(host: ModelHost, model: string): Providers['chat'] 
         signal,
       );
       let ending: string | null | undefined;
-      for await (const { choices, error } of eventsIn(body)) {
+      for await (const data of eventsIn(body)) {
+        if (data === '[DONE]') {
+          ending ??= 'stop';
+          continue;
+        }
+        const { choices, error } = v.parse(streamEvent, JSON.parse(data));
         if (error) break;
         ending = choices?.[0]?.finish_reason ?? ending;
         yield choices?.[0]?.delta?.content ?? '';

@@ -48,6 +48,11 @@ test.each([
   ]);
 });
 
+test('a provider may end an answer with [DONE] and no reason', async () => {
+  const provider = streaming(words('Yedi'), 'data: [DONE]\n\n');
+  expect(await answerTo(provider)).toEqual([{ delta: 'Yedi' }, '[DONE]']);
+});
+
 test('an answer with no words fails', async () => {
   const { ask } = await startApiBefore(streaming(words(' '), END));
   expect((await ask()).text).toContain("The provider's answer was empty.");
