@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 const PREVIEW_URL = `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`;
@@ -8,6 +9,8 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   timeout: 180_000,
   expect: { timeout: 20_000 },
+  retries: process.env.CI ? 1 : 0,
+  workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
