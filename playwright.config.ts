@@ -37,6 +37,7 @@ export default defineConfig({
     url: PREVIEW_URL,
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,
-    env: { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
+    // With this, Metro does not reload a page when a file changes.
+    env: { CI: '1' },
   },
 });

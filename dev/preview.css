@@ -60,6 +60,14 @@ aside :is(select, input:not([type='checkbox'])) {
 aside button {
   margin: 8px 6px 0 0;
   font: inherit;
+  padding: 5px 10px;
+  border: 0;
+  border-radius: 16px;
+  background: #e6f2e9;
+  cursor: pointer;
+}
+aside input {
+  accent-color: #17663f;
 }
 aside :is(ol, ul) {
   max-height: 220px;
