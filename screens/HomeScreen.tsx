@@ -10,14 +10,18 @@ import { PlaceBanner } from '../components/place/PlaceBanner';
 import { RecitationPlayer } from '../components/quran/RecitationPlayer';
 import { Screen } from '../components/ui/Screen';
 import { useIsReciting } from '../hooks/quran/useIsReciting';
+import { useLargeText } from '../hooks/useTheme';
 
 export function HomeScreen() {
   const reciting = useIsReciting();
+  // With large text the hero fills the first screenful, and would hide a wrong city or silent alerts.
+  const warningsFirst = useLargeText();
+
   return (
     <Screen scene={<HomeHeader />} footer={reciting && <RecitationPlayer />}>
+      {warningsFirst && <Warnings />}
       <NextPrayerHero />
-      <PlaceBanner tone="fault" />
-      <AlertsBanner />
+      {!warningsFirst && <Warnings />}
       <ArefeCard />
       <TodayCard />
       <CityClockBanner />
@@ -25,5 +29,14 @@ export function HomeScreen() {
       <GuestCard />
       <FeatureTiles />
     </Screen>
+  );
+}
+
+function Warnings() {
+  return (
+    <>
+      <PlaceBanner tone="fault" />
+      <AlertsBanner />
+    </>
   );
 }

@@ -15,7 +15,7 @@ export function InvitationCard() {
   const { title, message, accept } = t('alerts.invitation', { returnObjects: true });
   const confirm = useConfirm();
   const inSight = useInSight();
-  // Large text pushes the card off the first screenful, so a dialog puts its question once.
+  // Large text pushes the button off the first screenful, so a dialog puts its question once.
   const owesDialog = useRef(useLargeText());
 
   useEffect(() => {

@@ -32,5 +32,4 @@ test('the panel beside the frame moves the phone to another city', async ({ app,
   await app.open();
   await page.getByLabel('Travel to').selectOption('mecca');
   await expect(app.text("Ümmü'l-Kurâ takvimi")).toBeVisible();
-  await page.screenshot({ path: 'build/panel.png' });
 });
